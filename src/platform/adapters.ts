@@ -1,0 +1,43 @@
+import { createContext, useContext, type ComponentType } from 'react'
+import type { ViewProps } from 'react-native'
+import type { SearchApi } from '@/api/searchApi'
+import type { Files } from './files/files'
+import type { Network } from './network/network'
+import type { Storage } from './storage/storage'
+import type { TrailerPlayerProps } from './trailer/trailerPlayer'
+
+export interface LinearGradientProps extends ViewProps {
+	colors: string[]
+	/** The position of each color, from 0 to 1. */
+	locations?: number[]
+	/** A point in the view, where `{ x: 1, y: 1 }` is the bottom right corner. */
+	start?: { x: number; y: number }
+	end?: { x: number; y: number }
+}
+
+export interface SplashScreen {
+	hide(): Promise<void>
+}
+
+/** Everything that needs a native module or the server. Each entry point passes its own set. */
+export interface Adapters {
+	searchApi: SearchApi
+	/** The server's origin, without a trailing slash. */
+	apiBaseUrl: string
+	network: Network
+	splashScreen: SplashScreen
+	storage: Storage
+	files: Files
+	LinearGradient: ComponentType<LinearGradientProps>
+	TrailerPlayer: ComponentType<TrailerPlayerProps>
+}
+
+const AdaptersContext = createContext<Adapters | null>(null)
+
+export const AdaptersProvider = AdaptersContext.Provider
+
+export function useAdapters(): Adapters {
+	const adapters = useContext(AdaptersContext)
+	if (!adapters) throw new Error('useAdapters requires an enclosing AdaptersProvider.')
+	return adapters
+}
