@@ -1,0 +1,1 @@
+"""Logline search server."""

@@ -1,0 +1,28 @@
+from enum import StrEnum
+
+
+class Genre(StrEnum):
+    ACTION = "Action"
+    ADVENTURE = "Adventure"
+    ANIMATION = "Animation"
+    COMEDY = "Comedy"
+    CRIME = "Crime"
+    DOCUMENTARY = "Documentary"
+    DRAMA = "Drama"
+    FAMILY = "Family"
+    FANTASY = "Fantasy"
+    HISTORY = "History"
+    HORROR = "Horror"
+    KIDS = "Kids"
+    MUSIC = "Music"
+    MYSTERY = "Mystery"
+    NEWS = "News"
+    REALITY = "Reality"
+    ROMANCE = "Romance"
+    SCIENCE_FICTION = "Science Fiction"
+    SOAP = "Soap"
+    SPORT = "Sport"
+    TALK = "Talk"
+    THRILLER = "Thriller"
+    WAR = "War"
+    WESTERN = "Western"
