@@ -1,6 +1,6 @@
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, Field, StrictBool, model_validator
+from pydantic import BeforeValidator, Field, StrictBool, ValidationInfo, field_validator
 
 from logline.schemas import CamelCaseModel, ResponseModel, require_json_number
 from logline.taxonomy import Certification, Genre, Mood, Vibe
@@ -10,7 +10,6 @@ MAX_TOP_K = 1000
 MAX_OFFSET = 10_000_000
 MAX_MEANING_TEXT_LENGTH = 2000
 MAX_EXACT_TEXT_LENGTH = 200
-MIN_TEXT_LENGTH = 2
 
 SortOrder = Literal["relevance", "popularity", "rating"]
 PoolSize = Annotated[int, Field(ge=1, le=MAX_TOP_K)]
@@ -40,11 +39,13 @@ class BaseFilters(CamelCaseModel):
         50, description='"all" lifts the pool limit; any other value is ignored.'
     )
 
-    @model_validator(mode="after")
-    def validate_year_range(self) -> Self:
-        if self.year_from and self.year_to and self.year_from > self.year_to:
-            raise ValueError("yearFrom must not be greater than yearTo")
-        return self
+    @field_validator("year_to")
+    @classmethod
+    def validate_year_range(cls, year_to: int | None, info: ValidationInfo) -> int | None:
+        year_from = info.data.get("year_from")
+        if year_from and year_to and year_from > year_to:
+            raise ValueError("yearTo must not be less than yearFrom")
+        return year_to
 
 
 class FilterSet(BaseFilters):
@@ -60,7 +61,6 @@ class FilterSet(BaseFilters):
 
 
 class MeaningRequest(CamelCaseModel):
-    text: str = Field("", max_length=MAX_MEANING_TEXT_LENGTH)
     top_k: Annotated[PoolSize, JsonNumber] = Field(50, description="The size of the pool.")
     offset: Annotated[Offset, JsonNumber] = 0
     page_size: Annotated[PoolSize, JsonNumber] | None = Field(None, description="Default: topK.")
@@ -69,6 +69,17 @@ class MeaningRequest(CamelCaseModel):
     disabled_inferred_filters: list[Annotated[str, Field(max_length=200)]] = Field(
         [], max_length=50, description="Keys from the inferredFilters of an earlier response."
     )
+    # Declared last, because its validator reads the other fields.
+    text: str = Field("", max_length=MAX_MEANING_TEXT_LENGTH, validate_default=True)
+
+    @field_validator("text")
+    @classmethod
+    def require_search_criteria(cls, text: str, info: ValidationInfo) -> str:
+        filters = info.data.get("filters")
+        has_no_filters = filters is not None and not filters.model_fields_set
+        if has_no_filters and not text.strip() and not info.data.get("seed_title_id"):
+            raise ValueError("text must not be empty without filters or seedTitleId")
+        return text.strip()
 
 
 class ExactRequest(BaseFilters):

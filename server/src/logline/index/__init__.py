@@ -1,0 +1,1 @@
+"""The immutable search index of one catalog version. A row is a title, in id order."""

@@ -1,0 +1,110 @@
+"""One array per title attribute, for filtering, sorting and ranking priors."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, fields
+from pathlib import Path
+from typing import Any, Self
+
+import numpy as np
+from numpy.typing import NDArray
+
+from logline.index.arrays import Floats, Mask, Rows, map_array
+from logline.taxonomy import Certification, Genre, Mood, Vibe
+from logline.titles.schemas import IndexedTitle
+
+LABELS: tuple[str, ...] = (*Genre, *Mood, *Vibe, *Certification)
+LABEL_INDICES: dict[str, int] = {label: index for index, label in enumerate(LABELS)}
+
+# A title's rating counts for half at this share of its kind's highest log vote count.
+RATING_CONFIDENCE_MIDPOINT = 0.4
+NEUTRAL_RATING = 6.0
+
+
+@dataclass(frozen=True)
+class TitleColumns:
+    """Missing numbers are NaN, so they fail every comparison."""
+
+    ids: NDArray[np.bytes_]
+    is_tv: Mask
+    is_hidden_gem: Mask
+    years: Floats
+    runtimes: Floats
+    ratings: Floats
+    popularities: Floats
+    # Log vote count from 0 to 1 within the title's kind; shows get far fewer votes than movies.
+    vote_priors: Floats
+    # Rating from about -1 to 1, near 0 for an average title or one with few votes.
+    rating_priors: Floats
+    # Shape (label, row): whether the title has that genre, mood, vibe or certification.
+    labels: Mask
+
+    @classmethod
+    def load(cls, directory: Path) -> Self:
+        return cls(**{item.name: map_array(directory / f"{item.name}.npy") for item in fields(cls)})
+
+    def __len__(self) -> int:
+        return len(self.ids)
+
+    def get_label_mask(self, label: str) -> Mask:
+        mask: Mask = self.labels[LABEL_INDICES[label]]
+        return mask
+
+    def get_title_ids(self, rows: Rows) -> list[str]:
+        return [title_id.decode() for title_id in self.ids[rows].tolist()]
+
+    def find_row(self, title_id: str) -> int | None:
+        encoded_id = title_id.encode()
+        row = int(np.searchsorted(self.ids, encoded_id))
+        return row if row < len(self) and self.ids[row] == encoded_id else None
+
+
+class TitleColumnsBuilder:
+    def __init__(self) -> None:
+        self._batches: dict[str, list[NDArray[Any]]] = defaultdict(list)
+
+    def add_titles(self, titles: Sequence[IndexedTitle]) -> None:
+        batch = {
+            "ids": np.array([title.id for title in titles], dtype=np.bytes_),
+            "is_tv": np.array([title.kind == "tv" for title in titles]),
+            "is_hidden_gem": np.array([title.is_hidden_gem for title in titles]),
+            "years": np.array([title.year for title in titles], dtype=np.float32),
+            "runtimes": np.array([title.runtime_min for title in titles], dtype=np.float32),
+            "ratings": np.array([title.rating for title in titles], dtype=np.float32),
+            "popularities": np.array([title.popularity for title in titles], dtype=np.float32),
+            "vote_counts": np.array([title.vote_count or 0 for title in titles], dtype=np.float32),
+            "labels": build_label_matrix(titles),
+        }
+        for name, values in batch.items():
+            self._batches[name].append(values)
+
+    def write(self, directory: Path) -> None:
+        arrays = {name: np.concatenate(parts, axis=-1) for name, parts in self._batches.items()}
+        vote_priors = compute_vote_priors(arrays.pop("vote_counts"), arrays["is_tv"])
+        arrays["vote_priors"] = vote_priors
+        arrays["rating_priors"] = compute_rating_priors(arrays["ratings"], vote_priors)
+        for name, values in arrays.items():
+            np.save(directory / f"{name}.npy", values)
+
+
+def build_label_matrix(titles: Sequence[IndexedTitle]) -> Mask:
+    matrix = np.zeros((len(LABELS), len(titles)), dtype=np.bool_)
+    for column, title in enumerate(titles):
+        certification = title.certification or Certification.UNRATED
+        for label in (*title.genres, *title.moods, *title.vibes, certification):
+            if label in LABEL_INDICES:
+                matrix[LABEL_INDICES[label], column] = True
+    return matrix
+
+
+def compute_vote_priors(vote_counts: Floats, is_tv: Mask) -> Floats:
+    priors: Floats = np.log1p(vote_counts)
+    for kind_mask in (is_tv, ~is_tv):
+        priors[kind_mask] /= priors[kind_mask].max(initial=1)
+    return priors
+
+
+def compute_rating_priors(ratings: Floats, vote_priors: Floats) -> Floats:
+    confidence = np.minimum(vote_priors / (2 * RATING_CONFIDENCE_MIDPOINT), 1)
+    deviations = np.clip((np.nan_to_num(ratings, nan=NEUTRAL_RATING) - NEUTRAL_RATING) / 3, -1, 1)
+    return np.asarray(deviations * confidence, dtype=np.float32)
