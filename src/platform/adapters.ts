@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native'
 import type { SearchApi } from '@/api/searchApi'
 import type { Files } from './files/files'
 import type { Network } from './network/network'
-import type { Storage } from './storage/storage'
+import type { KeyValueStorage } from './storage/keyValueStorage'
 import type { TrailerPlayerProps } from './trailer/trailerPlayer'
 
 export interface LinearGradientProps extends ViewProps {
@@ -26,7 +26,7 @@ export interface Adapters {
 	apiBaseUrl: string
 	network: Network
 	splashScreen: SplashScreen
-	storage: Storage
+	storage: KeyValueStorage
 	files: Files
 	LinearGradient: ComponentType<LinearGradientProps>
 	TrailerPlayer: ComponentType<TrailerPlayerProps>
