@@ -1,0 +1,11 @@
+import { Icon } from './Icon'
+
+export function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
+	return (
+		<Icon
+			name={isFilled ? 'starFill' : 'star'}
+			color={isFilled ? 'star' : 'textSecondary'}
+			size={size}
+		/>
+	)
+}

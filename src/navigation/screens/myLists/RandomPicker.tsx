@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+
+import type { Title } from '@/api/title'
+import { AppText } from '@/components/atoms/AppText'
+import { Button } from '@/components/atoms/Button'
+import { Poster } from '@/components/molecules/poster/Poster'
+import { TitleFacts } from '@/components/molecules/TitleFacts'
+import { DialogFrame } from '@/components/organisms/DialogFrame'
+import { useAppSelector } from '@/store/hooks'
+import { selectSnapshotStatus } from '@/store/storage/storage.slice'
+
+import { useSavedTitles } from './useSavedTitles'
+
+function pickRandomTitle(titles: Title[]): Title | null {
+	return titles[Math.floor(Math.random() * titles.length)] ?? null
+}
+
+/** "Pick for me": suggests a random title from Watch Later. */
+export function RandomPicker() {
+	const navigation = useNavigation()
+	const isLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
+	const titles = useSavedTitles('watchLater').map(({ title }) => title)
+	const [pickedTitle, setPickedTitle] = useState<Title | null>(null)
+	if (!isLoaded || titles.length === 0) return null
+
+	const pickTitle = () =>
+		setPickedTitle(pickRandomTitle(titles.filter(title => title.id !== pickedTitle?.id)))
+	const close = () => setPickedTitle(null)
+
+	function openTitle(title: Title) {
+		close()
+		navigation.navigate('TitleDetail', { title, isFromLists: true })
+	}
+
+	return (
+		<>
+			<Button
+				label='Pick for me'
+				icon='shuffle'
+				variant='secondary'
+				size='small'
+				onPress={pickTitle}
+			/>
+			{pickedTitle && (
+				<DialogFrame isVisible title='How about this one?' onDismiss={close}>
+					<View style={styles.pick}>
+						<Poster title={pickedTitle} width={96} cacheOnly />
+						<View aria-live='polite' style={styles.details}>
+							<AppText variant='heading' numberOfLines={2}>
+								{pickedTitle.name}
+							</AppText>
+							<TitleFacts title={pickedTitle} />
+							<AppText variant='caption' color='textSecondary' numberOfLines={3}>
+								{pickedTitle.synopsis}
+							</AppText>
+						</View>
+					</View>
+					<View style={styles.actions}>
+						<Button label='See details' onPress={() => openTitle(pickedTitle)} />
+						{titles.length > 1 && (
+							<Button label='Pick another' icon='shuffle' variant='secondary' onPress={pickTitle} />
+						)}
+						<Button label='Close' variant='text' size='small' onPress={close} />
+					</View>
+				</DialogFrame>
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	pick: { flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 152 },
+	details: { flex: 1, gap: theme.spacing.xs },
+	actions: { gap: theme.spacing.sm }
+}))

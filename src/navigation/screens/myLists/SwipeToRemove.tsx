@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useRef } from 'react'
+import { View } from 'react-native'
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { StyleSheet } from 'react-native-unistyles'
+
+import { AppText } from '@/components/atoms/AppText'
+import { Icon } from '@/components/atoms/Icon'
+
+const REMOVAL_DISTANCE = 130
+
+interface Props {
+	/** FlashList reuses a row for other items. A new `itemId` resets the swipe. */
+	itemId: string
+	label: string
+	onRemove: () => void
+	children: ReactNode
+}
+
+export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
+	const swipeable = useRef<SwipeableMethods>(null)
+	useEffect(() => swipeable.current?.reset(), [itemId])
+
+	return (
+		<Swipeable
+			ref={swipeable}
+			rightThreshold={REMOVAL_DISTANCE}
+			overshootRight={false}
+			onSwipeableOpen={onRemove}
+			renderRightActions={() => (
+				<View aria-hidden style={styles.action}>
+					<AppText variant='label' color='onPrimary'>
+						{label}
+					</AppText>
+					<Icon name='delete' color='onPrimary' />
+				</View>
+			)}>
+			{children}
+		</Swipeable>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	action: {
+		flex: 1,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'flex-end',
+		gap: theme.spacing.sm,
+		// The margin keeps the fill from showing between rows of fractional height.
+		marginVertical: 1,
+		paddingHorizontal: theme.spacing.lg,
+		backgroundColor: theme.colors.dangerFill
+	}
+}))

@@ -1,0 +1,68 @@
+import { Platform } from 'react-native'
+import BlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util'
+
+import { ensureDirectory, removePath } from './directories'
+import type { PosterFile } from './files'
+
+const DOWNLOAD_TIMEOUT_MS = 15_000
+
+// The system may purge the cache directory, and posters of saved titles must stay available offline.
+const getPosterDirectory = (): string => `${BlobUtil.fs.dirs.DocumentDir}/posters`
+const getDownloadDirectory = (): string => `${BlobUtil.fs.dirs.CacheDir}/poster-downloads`
+
+function toPosterFile({ filename, size, lastModified }: ReactNativeBlobUtilStat): PosterFile {
+	return {
+		name: filename,
+		uri: `file://${getPosterDirectory()}/${filename}`,
+		// lstat returns these as strings, contrary to its declared type.
+		byteCount: Number(size),
+		modifiedAtMs: Number(lastModified)
+	}
+}
+
+async function ensurePosterDirectory(): Promise<void> {
+	await ensureDirectory(getPosterDirectory())
+	if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(getPosterDirectory())
+}
+
+function isImageResponse(status: number, headers: Record<string, string>): boolean {
+	const contentType = Object.entries(headers).find(([name]) => /^content-type$/i.test(name))?.[1]
+	return status === 200 && contentType !== undefined && contentType.startsWith('image/')
+}
+
+export async function listPosters(): Promise<PosterFile[]> {
+	await ensurePosterDirectory()
+	return (await BlobUtil.fs.lstat(getPosterDirectory())).map(toPosterFile)
+}
+
+/** Downloads to a staging path first, so that an interrupted download is never listed. */
+export async function downloadPoster(url: string, name: string): Promise<PosterFile> {
+	const stagingPath = `${getDownloadDirectory()}/${name}`
+	const posterPath = `${getPosterDirectory()}/${name}`
+	await ensureDirectory(getDownloadDirectory())
+	try {
+		const response = await BlobUtil.config({
+			path: stagingPath,
+			followRedirect: false,
+			timeout: DOWNLOAD_TIMEOUT_MS
+		}).fetch('GET', url)
+		const { status, headers } = response.info()
+		if (!isImageResponse(status, headers as Record<string, string>)) {
+			throw new Error(`Poster response is not an image (status ${status})`)
+		}
+		await ensurePosterDirectory()
+		await BlobUtil.fs.mv(stagingPath, posterPath)
+	} finally {
+		await removePath(stagingPath)
+	}
+	return toPosterFile(await BlobUtil.fs.stat(posterPath))
+}
+
+export function removePoster(name: string): Promise<void> {
+	return removePath(`${getPosterDirectory()}/${name}`)
+}
+
+export async function removeAllPosters(): Promise<void> {
+	await removePath(getPosterDirectory())
+	await removePath(getDownloadDirectory())
+}

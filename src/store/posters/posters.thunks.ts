@@ -1,0 +1,7 @@
+import type { AppThunk } from '../store'
+import type { PosterCache } from './posterCache'
+
+export const getPosterCache =
+	(): AppThunk<PosterCache> =>
+	(_dispatch, _getState, { posterCache }) =>
+		posterCache

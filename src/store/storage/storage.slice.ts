@@ -1,0 +1,81 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+
+import type { StoredData, StoredSnapshots } from './storageReader'
+
+/** `failed` and `newerFormat` make the whole storage read-only. */
+export type StorageStatus = 'loading' | 'ready' | 'failed' | 'newerFormat'
+
+export type StorageProblem = 'writeFailed' | 'readFailed' | 'newerFormat' | 'unreadableData'
+
+interface StorageState {
+	status: StorageStatus
+	snapshotStatus: 'loading' | 'ready' | 'failed'
+	/** Keys whose values failed validation. They are never overwritten. */
+	unreadableKeys: string[]
+	hasWriteFailed: boolean
+}
+
+const initialState: StorageState = {
+	status: 'loading',
+	snapshotStatus: 'loading',
+	unreadableKeys: [],
+	hasWriteFailed: false
+}
+
+export const storageSlice = createSlice({
+	name: 'storage',
+	initialState,
+	reducers: {
+		storageLoaded(state, { payload }: PayloadAction<StoredData>) {
+			state.status = 'ready'
+			state.unreadableKeys = payload.unreadableKeys
+		},
+		storageLoadFailed(state, { payload: status }: PayloadAction<'failed' | 'newerFormat'>) {
+			state.status = status
+		},
+		snapshotsLoaded(state, { payload }: PayloadAction<StoredSnapshots>) {
+			state.snapshotStatus = 'ready'
+			state.unreadableKeys.push(...payload.unreadableKeys)
+		},
+		snapshotLoadFailed(state) {
+			state.snapshotStatus = 'failed'
+		},
+		flushFinished(state, { payload }: PayloadAction<{ isStored: boolean }>) {
+			state.hasWriteFailed = !payload.isStored
+		},
+		allDataDeleted(): StorageState {
+			return { ...initialState, status: 'ready', snapshotStatus: 'ready' }
+		}
+	},
+	selectors: {
+		selectStorageStatus: state => state.status,
+		selectSnapshotStatus: state => state.snapshotStatus,
+		selectIsHydrated: state => state.status !== 'loading',
+		/** Returns the most urgent problem. */
+		selectStorageProblem: (state): StorageProblem | null => {
+			if (state.hasWriteFailed) return 'writeFailed'
+			if (state.status === 'newerFormat') return 'newerFormat'
+			if (state.status === 'failed' || state.snapshotStatus === 'failed') return 'readFailed'
+			return state.unreadableKeys.length > 0 ? 'unreadableData' : null
+		},
+		selectIsKeyWritable: (state, key: string) =>
+			state.status === 'ready' && !state.unreadableKeys.includes(key)
+	}
+})
+
+export const {
+	storageLoaded,
+	storageLoadFailed,
+	snapshotsLoaded,
+	snapshotLoadFailed,
+	flushFinished,
+	allDataDeleted
+} = storageSlice.actions
+
+export const {
+	selectStorageStatus,
+	selectSnapshotStatus,
+	selectIsHydrated,
+	selectStorageProblem,
+	selectIsKeyWritable
+} = storageSlice.selectors
