@@ -5,7 +5,7 @@ import globals from 'globals'
 import typescript from 'typescript-eslint'
 
 export default defineConfig(
-	globalIgnores(['android', 'ios', 'server', 'output', 'coverage', '.data', 'src/api/generated']),
+	globalIgnores(['android', 'ios', 'server', 'output', 'coverage', 'src/api/generated']),
 	js.configs.recommended,
 	typescript.configs.recommended,
 	{

@@ -17,6 +17,6 @@ module.exports = mergeConfig(defaultConfig, {
 	resolver: {
 		assetExts: assetExts.filter(extension => extension !== 'svg'),
 		sourceExts: [...sourceExts, 'svg'],
-		blockList: [blockList, ['server', 'output', '.data'].map(matchRootDirectory)].flat()
+		blockList: [blockList, ['server', 'output'].map(matchRootDirectory)].flat()
 	}
 })

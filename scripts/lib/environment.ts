@@ -13,7 +13,7 @@ export function loadEnvironmentFile(): void {
 }
 
 export function getDatabaseUrl(): string {
-	return process.env.DATABASE_URL ?? 'postgresql://localhost/logline'
+	return process.env.DATABASE_URL || 'postgresql://localhost/logline'
 }
 
 /** Returns the URL of the database `databaseName` on the PostgreSQL server of `databaseUrl`. */

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ComponentType } from 'react'
+import { createContext, useContext, type ComponentType, type JSXElementConstructor } from 'react'
 import type { ViewProps } from 'react-native'
 import type { SearchApi } from '@/api/searchApi'
 import type { Files } from './files/files'
@@ -28,7 +28,7 @@ export interface Adapters {
 	splashScreen: SplashScreen
 	storage: KeyValueStorage
 	files: Files
-	LinearGradient: ComponentType<LinearGradientProps>
+	LinearGradient: JSXElementConstructor<LinearGradientProps>
 	TrailerPlayer: ComponentType<TrailerPlayerProps>
 }
 

@@ -10,6 +10,7 @@ import { SaveActions } from '@/components/organisms/saved/SaveActions'
 import { UserRating } from '@/components/organisms/saved/UserRating'
 import type { RootScreenProps } from '@/navigation/routes'
 import { breakpoints } from '@/theme/tokens'
+import { AttributionList } from './AttributionList'
 import { Backdrop, BACKDROP_HEIGHT } from './Backdrop'
 import { CastAndCrew } from './CastAndCrew'
 import { FramedPoster } from './FramedPoster'
@@ -80,11 +81,7 @@ export function TitleDetailScreen({ navigation, route }: RootScreenProps<'TitleD
 							<NoteCard title={title} />
 							{!hasTwoColumns && streamOptions}
 							<CastAndCrew credits={title.cast} />
-							{title.attribution && (
-								<AppText variant='caption' color='textSecondary' style={styles.attribution}>
-									{title.attribution}
-								</AppText>
-							)}
+							<AttributionList sources={title.attribution} onLinkPress={requestLink} />
 						</View>
 					</View>
 				</View>
@@ -112,6 +109,5 @@ const styles = StyleSheet.create(theme => ({
 	},
 	sideColumn: { width: SIDE_COLUMN_WIDTH, gap: theme.spacing.md },
 	mainColumn: { flex: 1, gap: theme.spacing.md },
-	actions: { flexDirection: 'row', marginHorizontal: -theme.spacing.sm },
-	attribution: { marginTop: theme.spacing.md }
+	actions: { flexDirection: 'row', marginHorizontal: -theme.spacing.sm }
 }))
