@@ -1,0 +1,1 @@
+"""Loads titles from files and publishes them as catalog versions."""

@@ -1,0 +1,48 @@
+"""What an importer yields for each row of a file."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from pathlib import Path
+from typing import TypeVar
+
+from pydantic import ValidationError
+
+from logline.catalog.record import TitleRecord
+
+Value = TypeVar("Value")
+Converted = TypeVar("Converted")
+
+
+@dataclass(frozen=True)
+class ExcludedRow:
+    """A well-formed row that does not belong in the catalog."""
+
+    reason: str
+
+
+@dataclass(frozen=True)
+class InvalidRow:
+    path: Path
+    line_number: int
+    problem: str
+
+    def __str__(self) -> str:
+        return f"{self.path}, line {self.line_number}: {self.problem}"
+
+
+ImportedRow = TitleRecord | ExcludedRow | InvalidRow
+
+ADULT_TITLE = ExcludedRow("adult title")
+
+
+def convert_row(
+    convert: Callable[[Value], Converted], value: Value, path: Path, line_number: int
+) -> Converted | InvalidRow:
+    """Return `convert(value)`, or an InvalidRow that names the first field that fails."""
+    try:
+        return convert(value)
+    except ValidationError as error:
+        details = error.errors()[0]
+        field_name = ".".join(map(str, details["loc"]))
+        problem = f"field {field_name}: {details['msg']}" if field_name else details["msg"]
+        return InvalidRow(path, line_number, problem)
