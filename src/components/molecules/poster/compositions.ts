@@ -52,7 +52,7 @@ export const COMPOSITIONS = {
 			['M82 0H118L188 186H12Z', 'accent', 0.95],
 			[drawEllipse(100, 186, 88, 10), 'light']
 		],
-		glyph: { x: 100, y: 136, size: 92, color: 'bottom' }
+		glyph: { x: 100, y: 139, size: 86, color: 'bottom' }
 	},
 	rings: {
 		layers: [
@@ -125,11 +125,16 @@ export const COMPOSITIONS = {
 	},
 	facets: {
 		layers: [
-			[drawDiamond(100, 106, 146), 'secondary', 0.25],
-			[drawDiamond(100, 106, 114), 'secondary', 0.55],
-			[drawDiamond(100, 106, 84), 'accent']
+			[drawDiamond(100, 106, 150), 'secondary', 0.3],
+			[drawDiamond(100, 106, 120), 'secondary', 0.6],
+			[drawDiamond(100, 106, 92), 'accent'],
+			[drawDiamond(100, 106, 86), 'bottom'],
+			[
+				drawSeries(4, corner => drawDiamond(corner % 2 ? 158 : 42, corner < 2 ? 48 : 164, 6)),
+				'accent'
+			]
 		],
-		glyph: { x: 100, y: 106, size: 74, color: 'bottom' }
+		glyph: { x: 100, y: 106, size: 78, color: 'accent' }
 	},
 	grid: {
 		layers: [

@@ -28,7 +28,9 @@ export const PALETTES = {
 		createPalette('#5C2D0C', '#211003', '#E8AE4A', '#8A4A16', '#FFF3DA'),
 		createPalette('#731629', '#1E060C', '#FA5A60', '#A32A3E', '#FDEDE6'),
 		createPalette('#12474A', '#061718', '#F2C94C', '#1D6F6B', '#F4F5E6'),
-		createPalette('#2E3440', '#0D0F13', '#F5D33F', '#4C566A', '#F5F5F0')
+		createPalette('#2E3440', '#0D0F13', '#F5D33F', '#4C566A', '#F5F5F0'),
+		createPalette('#35195C', '#0F0820', '#FF7A59', '#59308F', '#FBF0EA'),
+		createPalette('#14304F', '#060D17', '#7CCBE8', '#255683', '#F0F8FC')
 	],
 	eerie: [
 		createPalette('#240709', '#080203', '#E02A30', '#5C0F14', '#F3E6E0'),

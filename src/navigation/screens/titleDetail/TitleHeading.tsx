@@ -48,7 +48,7 @@ export function TitleHeading({ title, hasPoster }: TitleHeadingProps) {
 
 	return (
 		<View style={styles.heading}>
-			<View style={styles.posterRow}>
+			<View testID='poster-row' style={styles.posterRow}>
 				{hasPoster && <FramedPoster title={title} width={POSTER_WIDTH} />}
 				<View style={styles.summary}>
 					{(variantBesidePoster || !hasPoster) && name}

@@ -26,7 +26,7 @@ export function TopBar({ name, isOpaque, onBack }: TopBarProps) {
 	}))
 
 	return (
-		<View style={styles.container}>
+		<View testID='title-detail-top-bar' style={styles.container}>
 			{isFocused && !isOpaque && <StatusBar barStyle='light-content' />}
 			<Animated.View aria-hidden style={[{ pointerEvents: isOpaque ? 'auto' : 'none' }, fadeStyle]}>
 				<View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
