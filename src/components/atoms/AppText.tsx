@@ -1,0 +1,29 @@
+import { Text, type TextProps } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+
+import type { ColorName } from '@/theme/themes'
+import type { TextVariant } from '@/theme/tokens'
+
+interface Props extends TextProps {
+	variant?: TextVariant
+	color?: ColorName
+}
+
+export function AppText({ variant = 'body', color = 'text', style, ...textProps }: Props) {
+	// At 200%, one long word in the largest variant would be wider than a 320-point screen.
+	const maxFontScale = variant === 'display' ? 1.5 : 2
+	return (
+		<Text
+			maxFontSizeMultiplier={maxFontScale}
+			{...textProps}
+			style={[styles.text(variant, color), style]}
+		/>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	text: (variant: TextVariant, color: ColorName) => ({
+		...theme.typography[variant],
+		color: theme.colors[color]
+	})
+}))

@@ -1,0 +1,55 @@
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+
+import { AppText } from '@/components/atoms/AppText'
+import { Touchable } from '@/components/atoms/Touchable'
+
+interface Props {
+	title: string
+	hint?: string
+	action?: { label: string; onPress: () => void; accessibilityLabel?: string }
+}
+
+export function SectionHeader({ title, hint, action }: Props) {
+	return (
+		<View style={styles.header}>
+			<AppText variant='heading' role='heading'>
+				{title}
+			</AppText>
+			{hint && (
+				<AppText variant='caption' color='textSecondary' style={styles.hint}>
+					{hint}
+				</AppText>
+			)}
+			{action && (
+				<Touchable
+					aria-label={action.accessibilityLabel ?? action.label}
+					onPress={action.onPress}
+					style={styles.action}>
+					<AppText variant='label' color='accent'>
+						{action.label}
+					</AppText>
+				</Touchable>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	header: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		alignContent: 'center',
+		justifyContent: 'space-between',
+		columnGap: theme.spacing.sm,
+		minHeight: theme.sizes.touchTarget
+	},
+	hint: { flexShrink: 1 },
+	action: {
+		minWidth: theme.sizes.touchTarget,
+		minHeight: theme.sizes.touchTarget,
+		alignItems: 'flex-end',
+		justifyContent: 'center'
+	}
+}))

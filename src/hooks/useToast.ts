@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react'
+
+import type { ToastProps } from '@/components/molecules/Toast'
+
+export interface ToastOptions extends ToastProps {
+	durationMs?: number
+}
+
+export interface ToastControls {
+	/** Replaces the visible toast, if there is one. */
+	showToast: (options: ToastOptions) => void
+	hideToast: () => void
+}
+
+export const ToastContext = createContext<ToastControls | null>(null)
+
+export function useToast(): ToastControls {
+	const controls = useContext(ToastContext)
+	if (!controls) throw new Error('useToast requires a ToastProvider ancestor')
+	return controls
+}
