@@ -1,4 +1,4 @@
-const SHARD_COUNT = 128
+const SHARD_COUNT = 256
 
 /**
  * A string-keyed map for Redux state. An immutable update copies one small shard, where a single

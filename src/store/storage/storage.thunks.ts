@@ -86,8 +86,8 @@ export const deleteAllData =
 	(): AppThunk<Promise<boolean>> =>
 	async (dispatch, _getState, { adapters, posterCache, writeQueue }) => {
 		writeQueue.clear()
-		dispatch(searchApiSlice.util.resetApiState())
 		dispatch(allDataDeleted())
+		dispatch(searchApiSlice.util.resetApiState())
 		const fileRemovals = Promise.allSettled([posterCache.clear(), adapters.files.removeExports()])
 		const isStorageCleared = await dispatch(flushWrites())
 		return isStorageCleared && (await fileRemovals).every(({ status }) => status === 'fulfilled')

@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { buildTitle } from '@/test/buildTitle'
+import { renderApp } from '@/test/renderApp'
+
+import { buildStoredValues } from '../../../../dev/storage/buildStoredValues'
+import { createMemoryStorage } from '../../../../dev/storage/memoryStorage'
+
+const title = buildTitle()
+
+async function renderEditor(text) {
+	const record = { note: { savedAt: '2026-01-08T10:00:00.000Z', text } }
+	const storage = createMemoryStorage(text ? buildStoredValues([{ title, record }]) : {})
+	const { user } = await renderApp({
+		adapters: { storage },
+		routes: [{ name: 'NoteEditor', params: { title } }]
+	})
+	const press = name => user.press(screen.getByRole('button', { name }))
+	const readStoredText = () => JSON.parse(storage.values.get('record:mv:949') ?? '{}').note?.text
+	return { storage, press, readStoredText }
+}
+
+const enterText = text => fireEvent.changeText(screen.getByLabelText('Note'), text)
+const isEditorOpen = () => screen.queryByLabelText('Note') !== null
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+test('Save stores the text and closes the editor', async () => {
+	const { press, readStoredText } = await renderEditor()
+	enterText('Diner ☕\nscene')
+
+	await press('Save')
+
+	expect(readStoredText()).toBe('Diner ☕\nscene')
+	expect(isEditorOpen()).toBe(false)
+})
+
+test('the counter counts an emoji as one character', async () => {
+	await renderEditor()
+
+	enterText('🎬'.repeat(2000))
+
+	expect(screen.getByText('2,000 / 2,000')).toBeOnTheScreen()
+	expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled()
+})
+
+test('text over the limit stays in the field and cannot be saved', async () => {
+	await renderEditor()
+
+	enterText('a'.repeat(2003))
+
+	expect(screen.getByText('Too long by 3 characters.')).toBeOnTheScreen()
+	expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+})
+
+test('blank text cannot replace a note', async () => {
+	await renderEditor('Diner')
+
+	enterText(' \n')
+
+	expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+})
+
+test('Delete removes the note only after confirmation', async () => {
+	const { press, readStoredText } = await renderEditor('Diner')
+
+	await press('Delete')
+	expect(readStoredText()).toBe('Diner')
+	await press('Delete note')
+
+	expect(readStoredText()).toBeUndefined()
+	expect(isEditorOpen()).toBe(false)
+})
+
+test('leaving without changes asks nothing', async () => {
+	const { press } = await renderEditor('Diner')
+
+	await press('Back')
+
+	expect(isEditorOpen()).toBe(false)
+})
+
+test('"Keep editing" keeps unsaved text', async () => {
+	const { press } = await renderEditor()
+	enterText('Unsaved')
+
+	await press('Back')
+	await press('Keep editing')
+
+	expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved')
+})
+
+test('"Discard" leaves the stored note as it was', async () => {
+	const { press, readStoredText } = await renderEditor('Diner')
+	enterText('Unsaved')
+
+	await press('Back')
+	await press('Discard')
+
+	expect(readStoredText()).toBe('Diner')
+	expect(isEditorOpen()).toBe(false)
+})
+
+test('a failed write keeps the editor open for another attempt', async () => {
+	const { storage, press, readStoredText } = await renderEditor()
+	const setMany = jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'))
+	enterText('Diner')
+
+	await press('Save')
+	expect(screen.getByText(/couldn't be saved to your device/)).toBeOnTheScreen()
+	setMany.mockRestore()
+	await press('Save')
+
+	expect(readStoredText()).toBe('Diner')
+})
