@@ -34,7 +34,7 @@ export function PosterBackdrop({ title, width, height, cacheOnly }: PosterBackdr
 						cx={center.x}
 						cy={center.y}
 						r={Math.max(height, width * 0.7)}>
-						<Stop offset={0.2} stopColor={palette.accent} />
+						<Stop offset={0.1} stopColor={palette.accent} />
 						<Stop offset={0.62} stopColor={palette.secondary} />
 						<Stop offset={1} stopColor={palette.top} />
 					</RadialGradient>

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native-unistyles'
 import type { CreditEntry } from '@/api/title'
 import { AppText } from '@/components/atoms/AppText'
 import { SectionHeader } from '@/components/molecules/SectionHeader'
-import { spacing } from '@/theme/tokens'
 import { capitalize } from '@/utils/format'
 
-const CREDIT_WIDTH = 96
+/** On common phone widths the last visible avatar is cut off, which shows that the list scrolls. */
+const CREDIT_WIDTH = 80
 const AVATAR_SIZE = 60
 
 /** The first letters of the first and last name. Suffixes such as "Jr." are not names. */
@@ -70,8 +70,8 @@ function Credit({ credit: { person, role, character } }: { credit: CreditEntry }
 
 const styles = StyleSheet.create(theme => ({
 	// The list scrolls under the panel's margins.
-	list: { marginHorizontal: -spacing.lg },
-	listContent: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+	list: { marginHorizontal: -theme.spacing.lg },
+	listContent: { gap: theme.spacing.xs, paddingHorizontal: theme.spacing.sm },
 	credit: { alignItems: 'center', gap: 2 },
 	avatar: {
 		width: AVATAR_SIZE,

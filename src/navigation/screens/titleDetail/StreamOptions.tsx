@@ -43,20 +43,24 @@ function StreamOptionCard({ option: { label, kind, url }, onLinkPress }: StreamO
 	const isUnavailable = url !== null && !isOnline
 	const caption = isUnavailable ? 'Unavailable offline' : CAPTIONS[kind]
 	const description = `${caption}: ${label}`
-	const texts = (
-		<View style={styles.texts}>
-			<AppText variant='caption' color='textSecondary'>
-				{caption}
-			</AppText>
+	const content = (
+		<>
+			<View style={styles.captionRow}>
+				<AppText variant='caption' color='textSecondary' style={styles.caption}>
+					{caption}
+				</AppText>
+				{url !== null && (
+					<Icon name={isOnline ? 'openInNew' : 'cloudOff'} size={16} color='textSecondary' />
+				)}
+			</View>
 			<AppText variant='label'>{label}</AppText>
-		</View>
+		</>
 	)
 
 	if (url === null || isUnavailable) {
 		return (
 			<View accessible aria-label={description} style={[styles.card, styles.staticCard]}>
-				{texts}
-				{isUnavailable && <Icon name='cloudOff' size={18} color='textSecondary' />}
+				{content}
 			</View>
 		)
 	}
@@ -66,8 +70,7 @@ function StreamOptionCard({ option: { label, kind, url }, onLinkPress }: StreamO
 			aria-label={description}
 			onPress={() => onLinkPress(url)}
 			style={[styles.card, styles.linkCard]}>
-			{texts}
-			<Icon name='openInNew' size={18} color='textSecondary' />
+			{content}
 		</Touchable>
 	)
 }
@@ -75,16 +78,22 @@ function StreamOptionCard({ option: { label, kind, url }, onLinkPress }: StreamO
 const styles = StyleSheet.create(theme => ({
 	options: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
 	card: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		gap: theme.spacing.md,
+		flexGrow: 1,
+		minWidth: '45%',
 		maxWidth: '100%',
+		gap: 2,
 		paddingHorizontal: theme.spacing.md,
-		paddingVertical: 6,
+		paddingVertical: theme.spacing.sm,
 		borderWidth: 1,
 		borderRadius: theme.radius.md
 	},
 	linkCard: { borderColor: theme.colors.surface, backgroundColor: theme.colors.surface },
 	staticCard: { borderColor: theme.colors.border },
-	texts: { flexShrink: 1 }
+	captionRow: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		gap: theme.spacing.sm
+	},
+	caption: { flexShrink: 1 }
 }))

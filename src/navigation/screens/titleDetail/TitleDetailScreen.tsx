@@ -9,7 +9,7 @@ import { NoteCard } from '@/components/organisms/saved/NoteCard'
 import { SaveActions } from '@/components/organisms/saved/SaveActions'
 import { UserRating } from '@/components/organisms/saved/UserRating'
 import type { RootScreenProps } from '@/navigation/routes'
-import { breakpoints } from '@/theme/tokens'
+import { breakpoints, radius } from '@/theme/tokens'
 import { AttributionList } from './AttributionList'
 import { Backdrop, BACKDROP_HEIGHT } from './Backdrop'
 import { CastAndCrew } from './CastAndCrew'
@@ -25,8 +25,8 @@ import { VibeChips } from './VibeChips'
 const SIDE_COLUMN_WIDTH = 184
 const MAX_CONTENT_WIDTH = 920
 
-/** The scroll offset at which the poster's top edge reaches the top bar. */
-const OPAQUE_BAR_OFFSET = BACKDROP_HEIGHT / 2 - TOP_BAR_HEIGHT / 2
+/** The scroll offset at which the panel reaches the top bar. */
+const OPAQUE_BAR_OFFSET = BACKDROP_HEIGHT - TOP_BAR_HEIGHT - radius.lg
 
 export function TitleDetailScreen({ navigation, route }: RootScreenProps<'TitleDetail'>) {
 	const title = useDisplayedTitle(route.params.title, route.params.isFromLists ?? false)

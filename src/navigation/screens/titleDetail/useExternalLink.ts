@@ -18,9 +18,13 @@ export function useExternalLink() {
 		setIsVisible(true)
 	}
 
-	function openLink(): void {
+	async function openLink(): Promise<void> {
 		setIsVisible(false)
-		Linking.openURL(link.url).catch(showFailure)
+		try {
+			await Linking.openURL(link.url)
+		} catch {
+			showFailure()
+		}
 	}
 
 	return {
