@@ -10,6 +10,9 @@ import { designPoster } from './posterDesign'
 
 const BLUR_RADIUS = 12
 
+/** From the center outward. The values ease out, because a linear fade shows a ring at its edge. */
+const GLOW_OPACITIES = [1, 0.96, 0.78, 0.46, 0.2, 0.06, 0]
+
 interface PosterBackdropProps {
 	title: Title
 	width: number
@@ -25,7 +28,7 @@ export function PosterBackdrop({ title, width, height, cacheOnly }: PosterBackdr
 	const center = { x: width * 0.7, y: height * 0.72 }
 
 	return (
-		<View aria-hidden style={[styles.backdrop, { width, height }]}>
+		<View aria-hidden style={[styles.backdrop, { width, height, backgroundColor: palette.top }]}>
 			<Svg width={width} height={height}>
 				<Defs>
 					<RadialGradient
@@ -34,9 +37,14 @@ export function PosterBackdrop({ title, width, height, cacheOnly }: PosterBackdr
 						cx={center.x}
 						cy={center.y}
 						r={Math.max(height, width * 0.7)}>
-						<Stop offset={0.1} stopColor={palette.accent} />
-						<Stop offset={0.62} stopColor={palette.secondary} />
-						<Stop offset={1} stopColor={palette.top} />
+						{GLOW_OPACITIES.map((opacity, index) => (
+							<Stop
+								key={index}
+								offset={index / (GLOW_OPACITIES.length - 1)}
+								stopColor={palette.accent}
+								stopOpacity={opacity}
+							/>
+						))}
 					</RadialGradient>
 				</Defs>
 				<Rect width={width} height={height} fill={`url(#${gradientId})`} />
