@@ -140,6 +140,26 @@ def reindex_catalog(queue: QueueOption = False) -> None:
         _run_job(lambda report_progress: jobs.reindex_catalog(settings, report_progress))
 
 
+@catalog_app.command("download-posters")
+def download_posters(
+    allow_private: Annotated[
+        bool,
+        typer.Option("--allow-private-addresses", help="Also download from private networks."),
+    ] = False,
+    queue: QueueOption = False,
+) -> None:
+    """Download each stored record's posterUrl, then publish the catalog. Resumable."""
+    settings = require_settings()
+    if queue:
+        _queue_job(settings, "download_posters", allow_private)
+    else:
+        from logline.catalog import jobs
+
+        _run_job(
+            lambda report_progress: jobs.download_posters(settings, allow_private, report_progress)
+        )
+
+
 def _run_job(job: Callable[[ReportProgress], JobSummary]) -> None:
     with report_expected_errors(), display_progress() as report_progress:
         summary = job(report_progress)

@@ -10,6 +10,7 @@ from logline.catalog.errors import CatalogError
 from logline.catalog.importing import import_records
 from logline.catalog.options import LoadOptions
 from logline.catalog.posters.directory import import_posters
+from logline.catalog.posters.download import download_pending_posters
 from logline.catalog.progress import ReportProgress, ignore_progress
 from logline.catalog.publishing import publish_version
 from logline.catalog.summary import JobSummary
@@ -52,7 +53,26 @@ def reindex_catalog(
     settings: Settings, report_progress: ReportProgress = ignore_progress
 ) -> JobSummary:
     """Tag and embed the stored records again, and publish the result."""
+    return _publish_stored_records(settings, JobSummary(), report_progress)
+
+
+def download_posters(
+    settings: Settings,
+    allow_private_addresses: bool = False,
+    report_progress: ReportProgress = ignore_progress,
+) -> JobSummary:
+    """Download the posters that the stored records link to, and publish the result."""
     summary = JobSummary()
+    with _open_engine(settings) as engine:
+        download_pending_posters(
+            engine, settings.posters_directory, allow_private_addresses, summary, report_progress
+        )
+    return _publish_stored_records(settings, summary, report_progress)
+
+
+def _publish_stored_records(
+    settings: Settings, summary: JobSummary, report_progress: ReportProgress
+) -> JobSummary:
     with _publish_on_exit(settings, summary, report_progress):
         report_progress("Reading the stored catalog", 0, None)
     return summary

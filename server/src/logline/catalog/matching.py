@@ -1,5 +1,6 @@
 """Decides which records of different sources describe the same title."""
 
+import re
 from collections import Counter, defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
@@ -8,10 +9,10 @@ from itertools import groupby
 from rapidfuzz import fuzz
 
 from logline.catalog.options import SOURCE_PRECEDENCE
-from logline.index.names import normalize_title
+from logline.index.name_forms import normalize_numbers, normalize_title
 
-MIN_NAME_SIMILARITY = 85
-MIN_SHARED_CAST_FOR_SIMILAR_NAME = 2
+# Pairs of (shared cast count, name similarity): the more cast in common, the less the names need.
+SIMILAR_NAME_THRESHOLDS = ((2, 85), (5, 75))
 
 
 @dataclass(slots=True)
@@ -41,6 +42,16 @@ def are_years_close(first: Identity, second: Identity) -> bool:
     return first.year is None or second.year is None or abs(first.year - second.year) <= 1
 
 
+def are_names_similar(first: str, second: str, shared_cast_count: int) -> bool:
+    """Accept a subtitle, a prefix or another spelling, but not the number of a sequel."""
+    thresholds = [score for count, score in SIMILAR_NAME_THRESHOLDS if shared_cast_count >= count]
+    if not thresholds:
+        return False
+    first, second = (normalize_numbers(normalize_title(name)) for name in (first, second))
+    has_same_numbers = re.findall(r"[0-9]+", first) == re.findall(r"[0-9]+", second)
+    return has_same_numbers and fuzz.token_set_ratio(first, second) >= min(thresholds)
+
+
 class NameMatcher:
     """Matches the new records of one source to the titles of other sources.
 
@@ -51,14 +62,14 @@ class NameMatcher:
         own_records = [record for record in identities if record.source == source]
         self._taken_title_ids = {record.title_id for record in own_records}
         self._own_counts = Counter((get_name_key(record), record.year) for record in own_records)
-        self._imdb_ids = {r.title_id: r.imdb_id for r in identities if r.title_id and r.imdb_id}
+        self._title_ids_with_imdb_id = {record.title_id for record in identities if record.imdb_id}
         self._by_name: dict[tuple[str, str], list[Identity]] = defaultdict(list)
-        self._by_person: dict[str, list[Identity]] = defaultdict(list)
+        self._by_person_and_year: dict[tuple[str, int | None], list[Identity]] = defaultdict(list)
         for record in identities:
             if record.title_id and record.title_id not in self._taken_title_ids:
                 self._by_name[get_name_key(record)].append(record)
-                for person in get_cast(record):
-                    self._by_person[person].append(record)
+                for person in get_cast(record) if record.year else ():
+                    self._by_person_and_year[person, record.year].append(record)
 
     def match_records(self, records: list[Identity]) -> None:
         """Set `title_id` on each record that has exactly one candidate, surest rule first."""
@@ -73,13 +84,7 @@ class NameMatcher:
                     self._match_single_candidate(record, find_candidates(record))
 
     def _match_single_candidate(self, record: Identity, candidates: Iterable[Identity]) -> None:
-        title_ids = {
-            candidate.title_id
-            for candidate in candidates
-            if candidate.title_id not in self._taken_title_ids
-            # Equal IMDb ids were matched earlier, so two IMDb ids mean two titles.
-            and not (record.imdb_id and candidate.title_id in self._imdb_ids)
-        }
+        title_ids = {candidate.title_id for candidate in candidates} - self._taken_title_ids
         if len(title_ids) == 1:
             record.title_id = title_ids.pop()
             self._taken_title_ids.add(record.title_id)
@@ -88,7 +93,13 @@ class NameMatcher:
         key = get_name_key(record)
         if record.year is None or self._own_counts[key, record.year] > 1:
             return []
-        return [other for other in self._by_name.get(key, []) if other.year == record.year]
+        return [
+            other
+            for other in self._by_name.get(key, [])
+            if other.year == record.year
+            # Equal IMDb ids were matched earlier, so two IMDb ids suggest two titles.
+            and not (record.imdb_id and other.title_id in self._title_ids_with_imdb_id)
+        ]
 
     def _find_by_name_and_cast(self, record: Identity) -> list[Identity]:
         return [
@@ -101,17 +112,14 @@ class NameMatcher:
         colleagues = [
             other
             for person in get_cast(record)
-            for other in self._by_person.get(person, [])
-            if other.kind == record.kind and other.year and are_years_close(record, other)
+            for other in self._by_person_and_year.get((person, record.year), [])
+            if other.kind == record.kind and not (record.imdb_id and other.imdb_id)
         ]
         shared_counts = Counter(other.id for other in colleagues)
         return [
             other
             for other in colleagues
-            if record.year
-            and shared_counts[other.id] >= MIN_SHARED_CAST_FOR_SIMILAR_NAME
-            and fuzz.token_set_ratio(record.name, other.name, processor=normalize_title)
-            >= MIN_NAME_SIMILARITY
+            if are_names_similar(record.name, other.name, shared_counts[other.id])
         ]
 
 
@@ -125,20 +133,25 @@ def assign_title_ids(identities: list[Identity]) -> list[Identity]:
         (record for record in identities if record.title_id is None),
         key=lambda record: (SOURCE_PRECEDENCE.index(record.source), record.id),
     )
-    title_ids_by_imdb_id = {
-        (record.kind, record.imdb_id): record.title_id
-        for record in identities
-        if record.title_id and record.imdb_id
-    }
+    records_by_imdb_id = {r.imdb_id: r for r in identities if r.title_id and r.imdb_id}
     for source, group in groupby(new_records, key=lambda record: record.source):
         records = list(group)
         for record in records:
-            record.title_id = title_ids_by_imdb_id.get((record.kind, record.imdb_id or ""))
+            record.title_id = _find_by_imdb_id(record, records_by_imdb_id)
         if any(other.title_id and other.source != source for other in identities):
             NameMatcher(source, identities).match_records(records)
         for record in records:
-            title_id = record.title_id or record.id
+            if record.title_id is None:
+                record.title_id = _find_by_imdb_id(record, records_by_imdb_id) or record.id
             if record.imdb_id:
-                title_id = title_ids_by_imdb_id.setdefault((record.kind, record.imdb_id), title_id)
-            record.title_id = title_id
+                records_by_imdb_id.setdefault(record.imdb_id, record)
     return new_records
+
+
+def _find_by_imdb_id(record: Identity, records_by_imdb_id: dict[str, Identity]) -> str | None:
+    other = records_by_imdb_id.get(record.imdb_id or "")
+    if other is None or other.kind != record.kind:
+        return None
+    # An IMDb id is wrong if both the name and the year contradict it.
+    is_plausible = are_years_close(record, other) or get_name_key(record) == get_name_key(other)
+    return other.title_id if is_plausible else None

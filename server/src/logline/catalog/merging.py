@@ -36,9 +36,9 @@ def merge_records(records: Sequence[TitleRecord]) -> TitleRecord:
             merged.rating, merged.vote_count = record.rating, record.vote_count
 
         # A short plot can be a curated one, so another source's text is appended to it.
-        new_text = record.plot or record.synopsis
-        if new_text not in merged.plot and new_text != merged.synopsis:
-            merged.plot = f"{merged.plot}\n{new_text}".strip()
+        for text in (record.synopsis, record.plot):
+            if text not in merged.plot and text != merged.synopsis:
+                merged.plot = f"{merged.plot} {text}".strip()
         merged.keywords = list(dict.fromkeys(merged.keywords + record.keywords))
         names = dict.fromkeys([*merged.alternate_names, record.name, *record.alternate_names])
         merged.alternate_names = [name for name in names if name != merged.name]

@@ -47,11 +47,18 @@ def _reject_nul(value: str) -> str:
     return value
 
 
-def _require_web_url(value: str) -> str:
+def find_web_url(value: str) -> str | None:
+    """Return `value` with a lower-case scheme if it is an http or https URL."""
     scheme, _, remainder = value.partition("://")
-    if scheme.lower() not in ("http", "https") or not remainder or not value.isprintable():
+    is_web_url = scheme.lower() in ("http", "https") and remainder and value.isprintable()
+    return f"{scheme.lower()}://{remainder}" if is_web_url else None
+
+
+def _require_web_url(value: str) -> str:
+    url = find_web_url(value)
+    if url is None:
         raise PydanticCustomError("web_url", "Input should be an http or https URL")
-    return f"{scheme.lower()}://{remainder}"
+    return url
 
 
 def _create_term_validator(terms: Iterable[str], term_kind: str) -> Callable[[str], str]:

@@ -1,12 +1,13 @@
 """What an importer yields for each row of a file."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TypeVar
 
 from pydantic import ValidationError
 
+from logline.catalog.importers.files import read_json_records
 from logline.catalog.record import TitleRecord
 
 Value = TypeVar("Value")
@@ -33,6 +34,7 @@ class InvalidRow:
 ImportedRow = TitleRecord | ExcludedRow | InvalidRow
 
 ADULT_TITLE = ExcludedRow("adult title")
+MAX_CAST_COUNT = 12
 
 
 def convert_row(
@@ -46,3 +48,10 @@ def convert_row(
         field_name = ".".join(map(str, details["loc"]))
         problem = f"field {field_name}: {details['msg']}" if field_name else details["msg"]
         return InvalidRow(path, line_number, problem)
+
+
+def convert_json_records(
+    path: Path, convert: Callable[[object], TitleRecord | ExcludedRow]
+) -> Iterator[ImportedRow]:
+    for line_number, value in read_json_records(path):
+        yield convert_row(convert, value, path, line_number)

@@ -1,0 +1,45 @@
+"""Converts the markup of the sources to plain text."""
+
+import html
+import re
+
+SYNOPSIS_LENGTH = 450
+
+_HTML_BLOCK_TAG = re.compile(r"</?(p|br|div|li)\b[^<>]*>", re.IGNORECASE)
+_HTML_TAG = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
+# The CMU corpus removed parts of its markup, so most links and references have no closing part.
+_WIKI_MARKUP = re.compile(
+    r"\{\{[^{}]*\}\}"
+    r"|<ref[^{}]{0,400}\}\}"
+    r"|<ref\b( name)?\S*"
+    r"|https?://\S+"
+    r"|\(?\[\[(?:[^\[\]|]{0,80}\|)?"
+    r"|(?:\bcite \w+ ?|\b\w{1,30})?\|(?:[^{}]{0,200}\}\}|\S*)"
+    r"|\.mw-parser-output [^{}]{0,200}\{[^{}]*\}"
+    r"|\{\{|\}\}|\]\]|'{2,}",
+    re.IGNORECASE,
+)
+# A period after an initial or an abbreviated form of address does not end a sentence.
+_SENTENCE_END = re.compile(r"(?<!\b[A-Z])(?<!\b[MDSJ][rst])(?<!\bMrs)(?<!\bLt)[.!?][\"”]?(?= |$)")
+
+
+def normalize_spaces(text: str) -> str:
+    return re.sub(r" ([,.;:])(?= |$)", r"\1", " ".join(text.split()))
+
+
+def strip_html(text: str) -> str:
+    return normalize_spaces(html.unescape(_HTML_TAG.sub("", _HTML_BLOCK_TAG.sub(" ", text))))
+
+
+def strip_wiki_markup(text: str) -> str:
+    return strip_html(_WIKI_MARKUP.sub(" ", text))
+
+
+def split_synopsis(text: str) -> tuple[str, str]:
+    """Split `text` into its opening sentences, at most SYNOPSIS_LENGTH characters, and the rest."""
+    if len(text) <= SYNOPSIS_LENGTH:
+        return text, ""
+    ends = [match.end() for match in _SENTENCE_END.finditer(text, 0, SYNOPSIS_LENGTH + 1)]
+    if end := max((end for end in ends if end <= SYNOPSIS_LENGTH), default=0):
+        return text[:end], text[end:].strip()
+    return text[: SYNOPSIS_LENGTH - 1].rsplit(" ", 1)[0] + "…", text

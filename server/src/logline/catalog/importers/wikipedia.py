@@ -1,0 +1,88 @@
+"""The wikipedia-movie-data collection: a JSON array of the rows of Wikipedia's film lists."""
+
+import hashlib
+import re
+from collections.abc import Iterator
+from pathlib import Path
+from urllib.parse import quote, unquote
+
+from logline.catalog.importers.rows import (
+    ADULT_TITLE,
+    MAX_CAST_COUNT,
+    ExcludedRow,
+    ImportedRow,
+    convert_json_records,
+)
+from logline.catalog.importers.text import split_synopsis, strip_wiki_markup
+from logline.catalog.record import InputModel, TitleRecord
+from logline.catalog.vocabulary import find_genres, map_genres
+
+ATTRIBUTION_TEXT = "Wikipedia contributors (CC BY-SA)"
+OPENING_LENGTH = 300
+MAX_RELEASE_DELAY_YEARS = 2
+
+_ARTICLE_YEAR = re.compile(r"\b(?:is|was) an? (?:[\w-]+ ){0,2}((?:18|19|20)[0-9]{2})\b")
+_FILM_WORD = re.compile(
+    r"\b(film|movie|documentary|serial|short|cartoon|western|comedy|drama|thriller|directed)",
+    re.IGNORECASE,
+)
+_OTHER_SUBJECT = re.compile(
+    r"^[^.]*\b(is|was) (a|an|the) ([\w-]+ ){0,3}(list|novel|play|book|album|song|poem) "
+    r"(of|by|written|about)\b"
+)
+_ADULT_FILM = re.compile(r"^[^.]*\bis an? ([\w-]+ ){0,6}(pornographic|hardcore adult) ")
+# The cast lists were split at commas, which left fragments such as "voices of" and "(narrator)".
+_PERSON_NAME = re.compile(r"(?!The$|[JS]r\.$)[A-ZÀ-Þ0-9][^()]{1,80}")
+
+
+class Movie(InputModel):
+    title: str
+    year: int
+    cast: list[str] = []
+    genres: list[str] = []
+    href: str = ""
+    extract: str = ""
+    thumbnail: str = ""
+
+
+def read_wikipedia_file(path: Path) -> Iterator[ImportedRow]:
+    return convert_json_records(path, _convert_movie)
+
+
+def _convert_movie(value: object) -> TitleRecord | ExcludedRow:
+    movie = Movie.model_validate(value)
+    if not movie.href or not movie.extract:
+        return ExcludedRow("no Wikipedia article")
+    text = strip_wiki_markup(movie.extract)
+    opening = text[:OPENING_LENGTH]
+    if _ADULT_FILM.search(opening):
+        return ADULT_TITLE
+    # A list's link can lead to the source novel, to a remake or, for a re-release, to the original.
+    year = int(match[1]) if (match := _ARTICLE_YEAR.search(opening)) else movie.year
+    is_about_a_film = _FILM_WORD.search(opening) and not _OTHER_SUBJECT.search(opening)
+    if not is_about_a_film or abs(year - movie.year) > MAX_RELEASE_DELAY_YEARS:
+        return ExcludedRow("the article is about another work")
+
+    article_name = unquote(movie.href)
+    synopsis, plot = split_synopsis(text)
+    people = [name for name in dict.fromkeys(movie.cast) if _PERSON_NAME.fullmatch(name)]
+    return TitleRecord.model_validate(
+        {
+            "id": f"mv:wikipedia-{hashlib.sha256(article_name.encode()).hexdigest()[:16]}",
+            "kind": "movie",
+            "name": strip_wiki_markup(movie.title),
+            "year": year,
+            "synopsis": synopsis,
+            "plot": plot,
+            "genres": map_genres(movie.genres),
+            "keywords": [label.lower() for label in movie.genres if not find_genres(label)],
+            "posterUrl": movie.thumbnail,
+            "cast": [{"person": person} for person in people[:MAX_CAST_COUNT]],
+            "attribution": [
+                {
+                    "text": ATTRIBUTION_TEXT,
+                    "url": f"https://en.wikipedia.org/wiki/{quote(article_name, safe='(),:/#')}",
+                }
+            ],
+        }
+    )
