@@ -92,7 +92,9 @@ export function createFakeSearchApi(initialOptions: FakeSearchApiOptions = {}): 
 	function respond<Result>(getResult: (catalog: readonly Title[]) => Result, signal?: AbortSignal) {
 		return requestWithDeadline(async requestSignal => {
 			const { catalog = fakeCatalog, delayMs, failure } = options
-			if (delayMs) await waitForDelay(delayMs, requestSignal)
+			// Without a delay the response needs no timer, so tests with fake timers receive it.
+			await (delayMs ? waitForDelay(delayMs, requestSignal) : Promise.resolve())
+			if (requestSignal.aborted) throw new Error('The request was aborted')
 			if (failure === 'timeout') await waitForDelay(UNRESPONSIVE_DELAY_MS, requestSignal)
 			else if (failure) throw createStatusError(Number(failure))
 			return getResult(catalog)

@@ -8,10 +8,12 @@ export const RATE_LIMIT_RETRY_DELAY_MS = 2000
 export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
 	return new Promise((resolve, reject) => {
 		const timer = setTimeout(resolve, delayMs)
-		signal.addEventListener('abort', () => {
+		const cancelDelay = () => {
 			clearTimeout(timer)
 			reject(new Error(`The delay of ${delayMs} ms was aborted`))
-		})
+		}
+		if (signal.aborted) cancelDelay()
+		else signal.addEventListener('abort', cancelDelay)
 	})
 }
 

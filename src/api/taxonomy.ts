@@ -3,14 +3,15 @@ import { genreValues, vibeValues, type components } from './generated/schema'
 export {
 	certificationValues as CERTIFICATIONS,
 	genreValues as GENRES,
-	moodValues as MOODS,
-	vibeValues as VIBES
+	moodValues as MOODS
 } from './generated/schema'
 
 export type Certification = components['schemas']['Certification']
 export type Genre = components['schemas']['Genre']
 export type Mood = components['schemas']['Mood']
 export type Vibe = components['schemas']['Vibe']
+
+export const VIBES: readonly Vibe[] = [...vibeValues].sort()
 
 export function isGenre(value: string): value is Genre {
 	return genreValues.some(genre => genre === value)

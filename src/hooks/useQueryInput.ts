@@ -14,7 +14,17 @@ export interface QueryInput {
 	submitText: (text: string) => void
 }
 
-export function useQueryInput(initialText: string, onSubmit: (text: string) => void): QueryInput {
+interface Options {
+	initialText?: string
+	shouldClearOnSubmit?: boolean
+	onSubmit: (text: string) => void
+}
+
+export function useQueryInput({
+	initialText = '',
+	shouldClearOnSubmit = false,
+	onSubmit
+}: Options): QueryInput {
 	const dispatch = useAppDispatch()
 	const isOnline = useAppSelector(selectIsOnline)
 	const [text, setText] = useState(initialText)
@@ -35,6 +45,7 @@ export function useQueryInput(initialText: string, onSubmit: (text: string) => v
 			if (!isValid) return
 			Keyboard.dismiss()
 			dispatch(recentQueryAdded(queryText))
+			setText(shouldClearOnSubmit ? '' : queryText)
 			onSubmit(queryText)
 		}
 	}

@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useRef, type ReactNode } from 'react'
+import { View, type TextInput } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { Icon } from '@/components/atoms/Icon'
 import { IconButton } from '@/components/atoms/IconButton'
 import { TextField, type TextFieldProps } from '@/components/atoms/TextField'
 
-interface Props extends Omit<TextFieldProps, 'style' | 'isBare'> {
+interface Props extends Omit<TextFieldProps, 'isBare' | 'ref' | 'style'> {
 	label: string
 	value: string
 	onChangeText: (text: string) => void
@@ -15,10 +15,18 @@ interface Props extends Omit<TextFieldProps, 'style' | 'isBare'> {
 }
 
 export function SearchField({ label, onSubmit, trailing, hasError = false, ...props }: Props) {
+	const inputRef = useRef<TextInput>(null)
+
+	function clearText() {
+		props.onChangeText('')
+		inputRef.current?.focus()
+	}
+
 	return (
 		<View style={styles.field(hasError)}>
 			<Icon name='search' size={22} color='textSecondary' />
 			<TextField
+				ref={inputRef}
 				isBare
 				aria-label={label}
 				role='searchbox'
@@ -35,7 +43,7 @@ export function SearchField({ label, onSubmit, trailing, hasError = false, ...pr
 					iconSize={18}
 					color='textSecondary'
 					label='Clear text'
-					onPress={() => props.onChangeText('')}
+					onPress={clearText}
 				/>
 			)}
 			{trailing}

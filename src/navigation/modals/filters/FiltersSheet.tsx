@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles'
 import { DEPTHS, formatDepth, SORT_OPTIONS } from '@/api/filters'
 import { CERTIFICATIONS } from '@/api/taxonomy'
 import { ActionBar } from '@/components/molecules/ActionBar'
-import { FieldError } from '@/components/molecules/FieldError'
 import { SectionHeader } from '@/components/molecules/SectionHeader'
 import { SegmentedControl } from '@/components/molecules/SegmentedControl'
 import { BottomSheet } from '@/components/organisms/BottomSheet'
@@ -22,9 +21,9 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectDefaultDepth } from '@/store/settings/settings.slice'
 import { spacing } from '@/theme/tokens'
 
+import { CheckboxRow } from './CheckboxRow'
 import { ChipGroup } from './ChipGroup'
 import { GenreSection } from './GenreSection'
-import { SwitchRow } from './SwitchRow'
 import { VibeSection } from './VibeSection'
 import { YearFields } from './YearFields'
 import { parseYearRange, type YearTexts } from './yearRange'
@@ -104,12 +103,7 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 					<GenreSection filters={draft} onChange={changeDraft} />
 					<VibeSection vibes={draft.vibes} onChange={vibes => changeDraft({ vibes })} />
 					<Section title='Years'>
-						<YearFields
-							texts={yearTexts}
-							invalidFields={yearError?.fields ?? []}
-							onChange={setYearTexts}
-						/>
-						{yearError && <FieldError message={yearError.message} />}
+						<YearFields texts={yearTexts} error={yearError} onChange={setYearTexts} />
 					</Section>
 					<Section title='Certification'>
 						<ChipGroup
@@ -142,14 +136,14 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 							onChange={maxRuntimeMin => changeDraft({ maxRuntimeMin })}
 						/>
 					</Section>
-					<View style={styles.switches}>
-						<SwitchRow
+					<View style={styles.checkboxes}>
+						<CheckboxRow
 							label='Hidden gems'
 							description='Only well-rated titles that few people know'
 							value={draft.hiddenGemsOnly}
 							onChange={hiddenGemsOnly => changeDraft({ hiddenGemsOnly })}
 						/>
-						<SwitchRow
+						<CheckboxRow
 							label="Hide titles I've rated"
 							description='Your ratings stay on this device'
 							value={draft.excludeRated}
@@ -170,5 +164,5 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 
 const styles = StyleSheet.create(theme => ({
 	sections: { gap: theme.spacing.sm, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
-	switches: { gap: theme.spacing.sm, paddingTop: theme.spacing.md }
+	checkboxes: { gap: theme.spacing.sm, paddingTop: theme.spacing.md }
 }))

@@ -1,11 +1,16 @@
+import { View } from 'react-native'
+
 import type { QuickPick } from '@/api/filters'
-import { GENRES, MOODS, VIBES } from '@/api/taxonomy'
+import { GENRES, MOODS } from '@/api/taxonomy'
 import { Grid } from '@/components/atoms/Grid'
 import { OptionCell } from '@/components/atoms/OptionCell'
 import { ArtTile } from '@/components/molecules/ArtTile'
+import { SectionHeader } from '@/components/molecules/SectionHeader'
 import { GENRE_ART, MOOD_ART, type TileArt } from '@/components/molecules/tileArt'
 import { useColumnCount } from '@/hooks/useColumnCount'
 import { formatTag } from '@/utils/format'
+
+import { listVibeGroups } from './vibeGroups'
 
 interface Props {
 	kind: QuickPick['kind']
@@ -53,6 +58,11 @@ export function PickGrid({ kind, picks, onToggle }: Props) {
 				/>
 			)
 		case 'vibe':
-			return <Grid items={VIBES} columnCount={columnCount} renderItem={renderCell} />
+			return listVibeGroups(picks).map(({ title, vibes }) => (
+				<View key={title}>
+					<SectionHeader title={title} />
+					<Grid items={vibes} columnCount={columnCount} renderItem={renderCell} />
+				</View>
+			))
 	}
 }

@@ -125,6 +125,6 @@ const styles = StyleSheet.create(theme => ({
 		paddingRight: theme.spacing.lg
 	},
 	stepCount: { marginLeft: theme.spacing.xs, fontVariant: ['tabular-nums'] },
-	content: { gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
+	content: { gap: theme.spacing.md, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
 	placeholder: { minHeight: theme.sizes.touchTarget, justifyContent: 'center' }
 }))

@@ -15,7 +15,7 @@ interface Props {
 
 /** Owns the typed text, so that a keystroke renders this header and not the list. */
 export function ResultsHeader({ mode, initialText, onSubmit, onBack }: Props) {
-	const input = useQueryInput(initialText, onSubmit)
+	const input = useQueryInput({ initialText, onSubmit })
 	return (
 		<View style={styles.header}>
 			<View style={styles.backButton}>

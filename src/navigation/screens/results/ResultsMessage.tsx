@@ -66,7 +66,7 @@ export function ResultsMessage({ search, mode, onSwitchMode }: Props) {
 			<EmptyState
 				icon='cloudOff'
 				title={UNAVAILABLE_MESSAGE}
-				message="We couldn't get an answer from the search service."
+				message="The search service didn't answer as expected."
 				actions={mode === 'meaning' ? [retryAction, switchAction] : [retryAction]}
 			/>
 		)

@@ -36,7 +36,7 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	)
 	const canBrowse = parameters.mode === 'meaning' && hasTitleFilters(filters)
 	const canSearch = parameters.text !== '' || query.kind === 'similar' || canBrowse
-	const { currentData, isFetching, isError, hasNextPage, fetchNextPage, refetch, ...flags } =
+	const { currentData, isFetching, isError, hasNextPage, fetchNextPage, refetch } =
 		useSearchTitlesInfiniteQuery(canSearch ? parameters : skipToken)
 
 	const isTitleVisible = useTitlePredicate(parameters.filters)
@@ -50,6 +50,9 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	const hasCatalogChanged = firstPage?.catalogVersion !== lastPage?.catalogVersion
 	const isLastPageHidden = !lastPage?.results.some(({ title }) => isTitleVisible(title))
 	const isSettled = !isFetching && !isError
+	// A failed refresh of a complete list leaves nothing to retry.
+	const hasRequestFailed =
+		isError && !isFetching && (!firstPage || hasNextPage || hasCatalogChanged)
 	const canLoadNextPage = isSettled && hasNextPage && !hasCatalogChanged
 
 	// Offsets from one catalog version are meaningless in another, so paging restarts.
@@ -63,11 +66,11 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	}, [canLoadNextPage, needsMoreRows, fetchNextPage, lastPage])
 
 	function retryRequest() {
-		void (flags.isFetchNextPageError ? fetchNextPage() : refetch())
+		void (hasNextPage && !hasCatalogChanged ? fetchNextPage() : refetch())
 	}
 
 	const retryFailedRequest = useEffectEvent(() => {
-		if (isError) retryRequest()
+		if (hasRequestFailed) retryRequest()
 	})
 	useEffect(() => {
 		if (isOnline) retryFailedRequest()
@@ -76,7 +79,7 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	function getStatus(): SearchStatus {
 		if (!canSearch) return 'idle'
 		if (results.length > 0) return 'ready'
-		if (isError && !isFetching) return 'failed'
+		if (hasRequestFailed) return 'failed'
 		return !firstPage || isFetching || hasNextPage ? 'loading' : 'empty'
 	}
 
@@ -94,7 +97,7 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 		/** Changes when the list starts over and must scroll to its top. */
 		listKey: JSON.stringify([parameters, firstPage?.catalogVersion]),
 		hasNextPage,
-		hasRequestFailed: isError && !isFetching,
+		hasRequestFailed,
 		loadNextPage: () => {
 			if (canLoadNextPage) void fetchNextPage()
 		},

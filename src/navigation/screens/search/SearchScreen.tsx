@@ -52,10 +52,10 @@ export function SearchScreen({ navigation }: SearchScreenProps<'Search'>) {
 	useScrollToTop(scrollViewRef)
 
 	const openResults = (query: SearchQuery) => navigation.navigate('Results', { query })
-	const input = useQueryInput('', text => {
-		openResults({ kind: 'text', mode, text })
+	const input = useQueryInput({
 		// Results has its own field. An empty one here shows Quick Picks and the history on return.
-		input.changeText('')
+		shouldClearOnSubmit: true,
+		onSubmit: text => openResults({ kind: 'text', mode, text })
 	})
 
 	return (
@@ -82,20 +82,26 @@ export function SearchScreen({ navigation }: SearchScreenProps<'Search'>) {
 					<QueryField mode={mode} input={input} />
 				</View>
 				{activeFilters.length > 0 && (
-					<ChipScroller>
-						<ActiveFilterChips activeFilters={activeFilters} />
-					</ChipScroller>
-				)}
-				{input.text === '' ? (
-					<View style={styles.body}>
-						{canBrowse && (
+					<View style={styles.filterRow}>
+						<View style={styles.chips}>
+							<ChipScroller>
+								<ActiveFilterChips activeFilters={activeFilters} />
+							</ChipScroller>
+						</View>
+						{canBrowse && input.text === '' && (
 							<Button
-								label='Browse with these filters'
-								variant='secondary'
+								label='Browse'
+								accessibilityLabel='Browse with these filters'
+								variant='text'
+								size='small'
 								disabled={!isOnline}
 								onPress={() => openResults({ kind: 'text', mode: 'meaning', text: '' })}
 							/>
 						)}
+					</View>
+				)}
+				{input.text === '' ? (
+					<View style={styles.body}>
 						<QuickPicksEntry onRepeat={picks => openResults({ kind: 'quickPicks', picks })} />
 						<QueryHistory mode={mode} onSelect={input.submitText} />
 					</View>
@@ -124,6 +130,8 @@ const styles = StyleSheet.create(theme => ({
 	},
 	wordmark: { fontFamily: theme.fonts.display, fontSize: 24, lineHeight: 30 },
 	headline: { marginBottom: theme.spacing.xs },
+	filterRow: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.spacing.xs },
+	chips: { flex: 1 },
 	body: {
 		gap: theme.spacing.md,
 		paddingTop: 6,

@@ -1,7 +1,8 @@
-import { Switch, View } from 'react-native'
-import { StyleSheet, useUnistyles } from 'react-native-unistyles'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
+import { Icon } from '@/components/atoms/Icon'
 import { Touchable } from '@/components/atoms/Touchable'
 
 interface Props {
@@ -11,12 +12,11 @@ interface Props {
 	onChange: (value: boolean) => void
 }
 
-/** The whole row is the control; the native switch only displays its state. */
-export function SwitchRow({ label, description, value, onChange }: Props) {
-	const { theme } = useUnistyles()
+/** A checkbox, because a switch would imply that the change takes effect before Apply. */
+export function CheckboxRow({ label, description, value, onChange }: Props) {
 	return (
 		<Touchable
-			role='switch'
+			role='checkbox'
 			aria-label={label}
 			aria-checked={value}
 			accessibilityHint={description}
@@ -28,12 +28,8 @@ export function SwitchRow({ label, description, value, onChange }: Props) {
 					{description}
 				</AppText>
 			</View>
-			<View aria-hidden pointerEvents='none'>
-				<Switch
-					value={value}
-					thumbColor={theme.colors.onPrimary}
-					trackColor={{ false: theme.colors.outline, true: theme.colors.primary }}
-				/>
+			<View style={styles.box(value)}>
+				{value && <Icon name='check' size={20} color='onPrimary' />}
 			</View>
 		</Touchable>
 	)
@@ -48,5 +44,15 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: theme.radius.md,
 		backgroundColor: theme.colors.surface
 	},
-	texts: { flex: 1 }
+	texts: { flex: 1 },
+	box: (isChecked: boolean) => ({
+		width: 24,
+		height: 24,
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderWidth: 2,
+		borderRadius: theme.radius.sm,
+		borderColor: isChecked ? theme.colors.primary : theme.colors.textSecondary,
+		backgroundColor: isChecked ? theme.colors.primary : 'transparent'
+	})
 }))

@@ -1,0 +1,144 @@
+import { expect, test } from '../support/fixtures'
+import {
+	applyFilters,
+	excludeGenre,
+	getQueryField,
+	getResultRows,
+	openFilters,
+	pressButton,
+	selectRadio,
+	submitQuery
+} from '../support/search'
+
+test('Search', async ({ page, context, openApp, captureScreen }) => {
+	await openApp()
+	await captureScreen('search-first-launch')
+
+	await submitQuery(page, 'a')
+	await captureScreen('search-too-short')
+
+	await selectRadio(page, 'Exact')
+	await getQueryField(page).fill('godfater')
+	await page
+		.getByRole('button', { name: /The Godfather/ })
+		.first()
+		.waitFor()
+	await captureScreen('search-suggestions')
+
+	await selectRadio(page, 'Meaning')
+	for (const text of [
+		'90s slow-burn romance',
+		'lonely robot cleans up earth',
+		'heist gone wrong'
+	]) {
+		await submitQuery(page, text)
+		await pressButton(page, 'Back')
+	}
+	await pressButton(page, 'Cozy')
+	await page.getByRole('checkbox', { name: 'Comedy' }).click()
+	await pressButton(page, 'Show results')
+	await page.getByTestId('results-screen').getByRole('button', { name: 'Back' }).click()
+	await applyFilters(page, () => excludeGenre(page, 'Horror'))
+	await captureScreen('search-history')
+
+	await context.setOffline(true)
+	await page.getByText("You're offline").waitFor()
+	await captureScreen('search-offline')
+})
+
+test('Quick Picks', async ({ page, openApp, captureScreen }) => {
+	await openApp()
+	await pressButton(page, /^Quick Picks/)
+	await captureScreen('quick-picks-moods')
+
+	await page.getByRole('checkbox', { name: 'Cozy' }).click()
+	await page.getByRole('checkbox', { name: 'Comedy', exact: true }).click()
+	await captureScreen('quick-picks-genres')
+
+	await pressButton(page, 'Vibes')
+	await page.getByRole('checkbox', { name: 'Whodunit' }).click()
+	await captureScreen('quick-picks-vibes')
+
+	await pressButton(page, 'Show results')
+	await getResultRows(page).first().waitFor()
+	await captureScreen('results-quick-picks')
+})
+
+test('Filters', async ({ page, openApp, captureScreen }) => {
+	await openApp()
+	await openFilters(page)
+	await page.getByRole('checkbox', { name: 'Heist' }).click()
+	await pressButton(page, 'Crime')
+	await excludeGenre(page, 'Horror')
+	await page.getByRole('radio', { name: 'Movies' }).scrollIntoViewIfNeeded()
+	await captureScreen('filters')
+
+	await page.getByRole('searchbox', { name: 'Search vibes' }).fill('love')
+	await page.getByLabel('From year').fill('2020')
+	await page.getByLabel('To year').fill('2010')
+	await page.getByRole('checkbox', { name: 'PG-13' }).click()
+	await captureScreen('filters-invalid-years')
+
+	await page.getByLabel('To year').fill('')
+	await page.getByRole('checkbox', { name: 'Hidden gems' }).click()
+	await page.getByRole('checkbox', { name: "Hide titles I've rated" }).scrollIntoViewIfNeeded()
+	await captureScreen('filters-end')
+})
+
+test('Results', async ({ page, openApp, captureScreen }) => {
+	await openApp()
+	await applyFilters(page, () => excludeGenre(page, 'Horror'))
+	await submitQuery(page, 'heist gone wrong')
+	await getResultRows(page).first().click()
+	await page.getByLabel('Favorite', { exact: true }).click()
+	await pressButton(page, 'Back')
+	await getResultRows(page).nth(1).click({ delay: 800 })
+	await captureScreen('results-toast')
+	await expect(page.getByText(/to Watch Later/)).toBeHidden()
+	await captureScreen('results')
+
+	await pressButton(page, 'Sort by relevance')
+	await captureScreen('results-sort-menu')
+	await pressButton(page, 'Cancel')
+	await expect(page.getByRole('heading', { name: 'Sort by' })).toBeHidden()
+
+	await submitQuery(page, '90s romance')
+	await page.getByRole('button', { name: 'Remove 1990s' }).waitFor()
+	await captureScreen('results-inferred-filters')
+
+	await submitQuery(page, 'the godfater')
+	await page.getByText('Looking for The Godfather?').waitFor()
+	await captureScreen('results-title-match')
+
+	await submitQuery(page, 'qzxv wkjj')
+	await page.getByText('No matches').waitFor()
+	await captureScreen('results-no-match')
+
+	await pressButton(page, 'Switch to Exact mode')
+	await submitQuery(page, 'godfather')
+	await getResultRows(page).first().waitFor()
+	await captureScreen('results-exact')
+
+	await getResultRows(page).first().click()
+	await pressButton(page, 'More like this')
+	await page.getByRole('heading', { name: /^More like/ }).waitFor()
+	await getResultRows(page).first().waitFor()
+	await captureScreen('results-similar')
+})
+
+test('Results while loading', async ({ page, openApp, captureScreen }) => {
+	await openApp({ failure: 'timeout' })
+	await submitQuery(page, 'heist gone wrong')
+	await captureScreen('results-loading')
+})
+
+test('Results after a failure', async ({ page, context, openApp, captureScreen }) => {
+	await openApp({ failure: '500' })
+	await submitQuery(page, 'heist gone wrong')
+	await page.getByText('Search is unavailable, try again').waitFor()
+	await captureScreen('results-unavailable')
+
+	await context.setOffline(true)
+	await page.getByText('Waiting for a connection').waitFor()
+	await captureScreen('results-offline')
+})
