@@ -8,6 +8,7 @@ from logline.index.documents import get_story_text
 from logline.index.keywords import KeywordIndexBuilder
 from logline.index.manifest import write_manifest
 from logline.index.names import NameIndexBuilder
+from logline.index.people import PeopleIndexBuilder
 from logline.index.vectors import VectorIndexBuilder
 from logline.titles.schemas import IndexedTitle
 
@@ -27,6 +28,7 @@ def build_index(titles: Iterable[IndexedTitle], directory: Path) -> None:
         VectorIndexBuilder("stories", get_story_text),
         KeywordIndexBuilder(),
         NameIndexBuilder(),
+        PeopleIndexBuilder(),
     ]
     title_iterator = iter(titles)
     while batch := list(islice(title_iterator, BATCH_SIZE)):

@@ -9,14 +9,18 @@ from typing import Any, Self
 import numpy as np
 from numpy.typing import NDArray
 
-from logline.index.arrays import Floats, Mask, Rows, map_array
+from logline.index.arrays import Floats, Mask, map_array
 from logline.taxonomy import Certification, Genre, Mood, Vibe
 from logline.titles.schemas import IndexedTitle
 
 LABELS: tuple[str, ...] = (*Genre, *Mood, *Vibe, *Certification)
 LABEL_INDICES: dict[str, int] = {label: index for index, label in enumerate(LABELS)}
 
-# A title's rating counts for half at this share of its kind's highest log vote count.
+# Shows get far fewer votes than movies, so each kind's votes are scaled until its best-known
+# titles average the same count.
+FAMOUS_TITLE_COUNT = 20
+FAMOUS_VOTE_COUNT = 2_000_000
+# A title's rating counts for half at this vote prior.
 RATING_CONFIDENCE_MIDPOINT = 0.4
 NEUTRAL_RATING = 6.0
 
@@ -32,7 +36,7 @@ class TitleColumns:
     runtimes: Floats
     ratings: Floats
     popularities: Floats
-    # Log vote count from 0 to 1 within the title's kind; shows get far fewer votes than movies.
+    # Log vote count from 0 to 1 within the title's kind.
     vote_priors: Floats
     # Rating from about -1 to 1, near 0 for an average title or one with few votes.
     rating_priors: Floats
@@ -50,8 +54,8 @@ class TitleColumns:
         mask: Mask = self.labels[LABEL_INDICES[label]]
         return mask
 
-    def get_title_ids(self, rows: Rows) -> list[str]:
-        return [title_id.decode() for title_id in self.ids[rows].tolist()]
+    def get_title_id(self, row: int) -> str:
+        return str(self.ids[row].decode())
 
     def find_row(self, title_id: str) -> int | None:
         encoded_id = title_id.encode()
@@ -98,10 +102,14 @@ def build_label_matrix(titles: Sequence[IndexedTitle]) -> Mask:
 
 
 def compute_vote_priors(vote_counts: Floats, is_tv: Mask) -> Floats:
-    priors: Floats = np.log1p(vote_counts)
+    scaled_counts = np.zeros_like(vote_counts)
     for kind_mask in (is_tv, ~is_tv):
-        priors[kind_mask] /= priors[kind_mask].max(initial=1)
-    return priors
+        counts = vote_counts[kind_mask]
+        if counts.any():
+            famous_count = np.sort(counts[counts > 0])[-FAMOUS_TITLE_COUNT:].mean()
+            scaled_counts[kind_mask] = counts * (FAMOUS_VOTE_COUNT / famous_count)
+    priors = np.log1p(scaled_counts) / np.log1p(FAMOUS_VOTE_COUNT * 2)
+    return np.asarray(np.minimum(priors, 1), dtype=np.float32)
 
 
 def compute_rating_priors(ratings: Floats, vote_priors: Floats) -> Floats:

@@ -3,9 +3,11 @@ from pathlib import Path
 from typing import Self
 
 from logline.index.columns import TitleColumns
-from logline.index.keywords import KeywordIndex
+from logline.index.keywords import KEYWORDS_DIRECTORY
 from logline.index.manifest import verify_manifest
-from logline.index.names import NameIndex
+from logline.index.names import NAMES_DIRECTORY, NameIndex
+from logline.index.people import PEOPLE_DIRECTORY
+from logline.index.tokens import TokenIndex
 from logline.index.vectors import VectorIndex
 
 
@@ -15,8 +17,9 @@ class SearchIndex:
 
     columns: TitleColumns
     stories: VectorIndex
-    keywords: KeywordIndex
+    keywords: TokenIndex
     names: NameIndex
+    people: TokenIndex
 
     @classmethod
     def load(cls, directory: Path) -> Self:
@@ -25,6 +28,7 @@ class SearchIndex:
         return cls(
             columns=TitleColumns.load(directory),
             stories=VectorIndex.load(directory, "stories"),
-            keywords=KeywordIndex.load(directory),
-            names=NameIndex.load(directory),
+            keywords=TokenIndex.load(directory / KEYWORDS_DIRECTORY),
+            names=NameIndex.load(directory / NAMES_DIRECTORY),
+            people=TokenIndex.load(directory / PEOPLE_DIRECTORY),
         )

@@ -1,6 +1,7 @@
 """From scored rows to one page: cut to the pool, sort, then slice."""
 
 from dataclasses import dataclass
+from typing import Self
 
 import numpy as np
 
@@ -15,6 +16,10 @@ class Matches:
 
     rows: Rows
     scores: Floats
+
+    @classmethod
+    def create_empty(cls) -> Self:
+        return cls(np.empty(0, dtype=np.intp), np.empty(0, dtype=np.float32))
 
 
 @dataclass(frozen=True)
@@ -56,13 +61,9 @@ def select_page(
     rows = matches.rows[pool[page_ranks]]
     scores = matches.scores[pool[page_ranks]]
     items = [
-        PageItem(row, title_id, round(score, 4), rank + 1)
-        for row, title_id, score, rank in zip(
-            rows.tolist(),
-            columns.get_title_ids(rows),
-            scores.tolist(),
-            page_ranks.tolist(),
-            strict=True,
+        PageItem(row, columns.get_title_id(row), round(score, 4), rank + 1)
+        for row, score, rank in zip(
+            rows.tolist(), scores.tolist(), page_ranks.tolist(), strict=True
         )
     ]
     return Page(items, total_count=len(pool), next_offset=end if end < len(pool) else None)

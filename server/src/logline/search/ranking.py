@@ -9,7 +9,7 @@ from logline.search.paging import Matches
 
 def match_vector(index: SearchIndex, vector: Floats, text: str, mask: Mask) -> Matches:
     rows = np.flatnonzero(mask)
-    keyword_scores = index.keywords.score_all_rows(extract_stems(text))
+    keyword_scores = index.keywords.score_documents(extract_stems(text))
     relevance = index.stories.score_rows(vector, rows)
     relevance += 0.25 * keyword_scores[rows] / keyword_scores.max(initial=1)
     keep = relevance >= max(0.15, 0.5 * relevance.max(initial=0))

@@ -1,7 +1,7 @@
 import numpy as np
 
 from logline.errors import TitleNotFoundError
-from logline.search.exact import match_names
+from logline.search.exact.ranking import match_names
 from logline.search.filtering import build_filter_mask
 from logline.search.paging import Matches, select_page
 from logline.search.ranking import match_text, match_vector

@@ -1,0 +1,5 @@
+from logline.titles.schemas import IndexedTitle
+
+
+def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
+    return titles

@@ -1,0 +1,1 @@
+"""Ranking by name: Exact mode, and the title matches of Meaning mode."""
