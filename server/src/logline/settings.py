@@ -1,23 +1,37 @@
 from functools import cache
 from pathlib import Path
+from urllib.parse import urlsplit
 
-from pydantic import Field
+from pydantic import Field, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from logline.titles.version import CatalogVersion
+
+POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
 
 
 class Settings(BaseSettings):
     """Configuration from the environment or from `.env` in the working directory."""
 
-    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: str = Field(repr=False)
     data_directory: Path = Field(default_factory=lambda: Path.home() / ".local/share/logline")
     rate_limit_per_minute: int = Field(default=600, ge=0)
     celery_broker_url: str | None = Field(default=None, repr=False)
     trusted_proxies: str = "127.0.0.1,::1"
     """Comma-separated addresses or networks whose X-Forwarded-For header is trusted."""
+
+    @field_validator("database_url")
+    @classmethod
+    def require_postgresql_url(cls, value: str) -> str:
+        url = urlsplit(value)
+        # Reading `port` raises ValueError unless it is a number.
+        if url.scheme not in POSTGRESQL_SCHEMES or "://" not in value or url.port == 0:
+            raise ValueError("database_url must be a postgresql:// URL")
+        return value
 
     @property
     def posters_directory(self) -> Path:

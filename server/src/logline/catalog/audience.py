@@ -8,7 +8,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from logline.catalog.options import FileFormat
-from logline.catalog.record import TitleRecord
+from logline.titles.schemas import Title
 
 # Fame is measured against the best-known titles and not against the median, because every catalog
 # has the famous titles, while the share of obscure ones ranges from a quarter to nearly all.
@@ -36,11 +36,11 @@ class VoteScale:
     log_vote_counts: list[int]
     median_popularities: list[float]
 
-    def is_hidden_gem(self, record: TitleRecord) -> bool:
+    def is_hidden_gem(self, title: Title) -> bool:
         min_vote_count = max(GEM_MIN_VOTE_COUNT, GEM_MIN_SHARE_OF_FAME * self.famous_vote_count)
         max_vote_count = GEM_MAX_SHARE_OF_FAME * self.famous_vote_count
-        is_well_rated = (record.rating or 0) >= GEM_MIN_RATINGS[record.kind]
-        return is_well_rated and min_vote_count <= (record.vote_count or 0) <= max_vote_count
+        is_well_rated = (title.rating or 0) >= GEM_MIN_RATINGS[title.kind]
+        return is_well_rated and min_vote_count <= (title.vote_count or 0) <= max_vote_count
 
     def estimate_popularity(self, vote_count: int) -> float:
         """Return the typical popularity of the titles with about `vote_count` votes."""

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from logline.catalog.record import TitleRecord
+from logline.titles.schemas import IndexedTitle
 
 # Lists whose order or curation matters are taken whole from one record, like scalars.
 _FIELDS_FROM_FIRST_PROVIDER = (
@@ -22,7 +22,7 @@ _FIELDS_FROM_FIRST_PROVIDER = (
 )
 
 
-def merge_records(records: Sequence[TitleRecord]) -> TitleRecord:
+def merge_records(records: Sequence[IndexedTitle]) -> IndexedTitle:
     """Merge `records`, which are in source precedence order.
 
     Later records fill gaps and add search-only text. They never overwrite a value.

@@ -69,18 +69,17 @@ def _store_titles(connection: Connection, version: CatalogVersion) -> Iterator[I
 
 
 def _create_title(stored: StoredTitle, scales: dict[ScaleKey, VoteScale]) -> IndexedTitle:
-    record = merge_records(stored.records)
-    # The record's poster URL points at a third party and must not reach the app.
-    title = IndexedTitle.model_validate(record.model_dump(exclude={"poster_url"}))
+    title = merge_records(stored.records)
     title.id = stored.id
-    if stored.poster_digest:
-        title.poster_url = get_poster_url(stored.poster_digest, DETAIL_SIZE)
-        title.thumbnail_url = get_poster_url(stored.poster_digest, LIST_SIZE)
-    if record.vote_count is not None:
-        vote_counts = [other.vote_count for other in stored.records]
-        vote_source = stored.sources[vote_counts.index(record.vote_count)]
-        scale = scales[get_scale_key(vote_source, record.kind)]
-        title.is_hidden_gem = scale.is_hidden_gem(record)
+    # The record's own poster URL points at a third party and must not reach the app.
+    digest = stored.poster_digest
+    title.poster_url = get_poster_url(digest, DETAIL_SIZE) if digest else None
+    title.thumbnail_url = get_poster_url(digest, LIST_SIZE) if digest else None
+    if title.vote_count is not None:
+        vote_counts = [record.vote_count for record in stored.records]
+        vote_source = stored.sources[vote_counts.index(title.vote_count)]
+        scale = scales[get_scale_key(vote_source, title.kind)]
+        title.is_hidden_gem = scale.is_hidden_gem(title)
         if title.popularity is None:
-            title.popularity = scale.estimate_popularity(record.vote_count)
+            title.popularity = scale.estimate_popularity(title.vote_count)
     return title

@@ -181,6 +181,11 @@ class TitleRecord(RecordModel):
             raise PydanticCustomError("id_prefix", message, {"prefix": prefix})
         return value
 
+    @field_validator("poster_url", mode="before")
+    @classmethod
+    def ignore_served_poster_path(cls, value: object) -> object:
+        return None if isinstance(value, str) and value.startswith("/posters/") else value
+
     @field_validator("genres")
     @classmethod
     def map_genre_labels(cls, labels: list[str]) -> list[str]:

@@ -11,6 +11,7 @@ from logline.catalog.model import PosterRow, SourceRecordRow
 from logline.catalog.options import SOURCE_PRECEDENCE
 from logline.catalog.record import TitleRecord
 from logline.database import copy_rows
+from logline.titles.schemas import IndexedTitle
 
 FETCH_ROW_COUNT = 2000
 
@@ -34,7 +35,7 @@ class StoredTitle:
 
     id: str
     sources: list[str]
-    records: list[TitleRecord]
+    records: list[IndexedTitle]
     poster_digest: str | None
 
 
@@ -176,6 +177,7 @@ def read_titles(connection: Connection) -> Iterator[StoredTitle]:
             yield StoredTitle(
                 id=title_id,
                 sources=[row.source for row in rows],
-                records=[TitleRecord.model_validate_json(row.document) for row in rows],
+                # Not TitleRecord: a record stays readable after its tag leaves the taxonomy.
+                records=[IndexedTitle.model_validate_json(row.document) for row in rows],
                 poster_digest=rows[0].digest,
             )

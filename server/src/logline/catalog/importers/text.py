@@ -10,17 +10,19 @@ _HTML_TAG = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
 # The CMU corpus removed parts of its markup, so most links and references have no closing part.
 _WIKI_MARKUP = re.compile(
     r"\{\{[^{}]*\}\}"
-    r"|<ref[^{}]{0,400}\}\}"
-    r"|<ref\b( name)?\S*"
+    r"|<[Rr]ef[^{}]{0,400}\}\}"
+    r"|<[Rr]ef\b( name)?\S*"
     r"|https?://\S+"
-    r"|\(?\[\[(?:[^\[\]|]{0,80}\|)?"
-    r"|(?:\bcite \w+ ?|\b\w{1,30})?\|(?:[^{}]{0,200}\}\}|\S*)"
+    r"|\(\[\[|\[\[(?:[^\[\]|]{0,80}\|)?"
+    r"|\xa0\[[a-z]{2}\]"
     r"|\.mw-parser-output [^{}]{0,200}\{[^{}]*\}"
-    r"|\{\{|\}\}|\]\]|'{2,}",
-    re.IGNORECASE,
+    r"|\]\]|''+"
 )
+_TEMPLATE_REMAINDER = re.compile(r"(?:\b[Cc]ite \w+ ?|\b\w{1,30})?\|(?:[^{}]{0,200}\}\}|\S*)")
 # A period after an initial or an abbreviated form of address does not end a sentence.
-_SENTENCE_END = re.compile(r"(?<!\b[A-Z])(?<!\b[MDSJ][rst])(?<!\bMrs)(?<!\bLt)[.!?][\"”]?(?= |$)")
+_SENTENCE_END = re.compile(
+    r"[.!?](?<!\b[A-Z].)(?<!\b(?:Mr|Ms|Dr|St|Jr|Sr|Lt).)(?<!\bMrs.)[\"”]?(?= |$)"
+)
 
 
 def normalize_spaces(text: str) -> str:
@@ -32,7 +34,10 @@ def strip_html(text: str) -> str:
 
 
 def strip_wiki_markup(text: str) -> str:
-    return strip_html(_WIKI_MARKUP.sub(" ", text))
+    text = _WIKI_MARKUP.sub(" ", text)
+    if "|" in text:
+        text = _TEMPLATE_REMAINDER.sub(" ", text)
+    return strip_html(text.replace("{{", " ").replace("}}", " "))
 
 
 def split_synopsis(text: str) -> tuple[str, str]:

@@ -46,7 +46,16 @@ class Movie(InputModel):
 
 
 def read_wikipedia_file(path: Path) -> Iterator[ImportedRow]:
-    return convert_json_records(path, _convert_movie)
+    # Two lists can name one film, under links that redirect to the same article.
+    seen_synopses: set[str] = set()
+    for row in convert_json_records(path, _convert_movie):
+        if not isinstance(row, TitleRecord):
+            yield row
+        elif row.synopsis in seen_synopses:
+            yield ExcludedRow("an earlier row has the same article")
+        else:
+            seen_synopses.add(row.synopsis)
+            yield row
 
 
 def _convert_movie(value: object) -> TitleRecord | ExcludedRow:

@@ -35,13 +35,17 @@ def is_public_address(address: str) -> bool:
     return ip.is_global and not ip.is_multicast and not ip.is_reserved
 
 
+async def resolve_host(host: str) -> list[str]:
+    results = await asyncio.get_running_loop().getaddrinfo(host, None, type=socket.SOCK_STREAM)
+    return [str(socket_address[0]) for *_, socket_address in results]
+
+
 class PublicAddressTransport(httpx2.AsyncHTTPTransport):
     """Refuses hosts that resolve to a private address, on every redirect too."""
 
     async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
         host = request.url.raw_host.decode()
-        results = await asyncio.get_running_loop().getaddrinfo(host, None, type=socket.SOCK_STREAM)
-        addresses = [str(socket_address[0]) for *_, socket_address in results]
+        addresses = await resolve_host(host)
         if not all(map(is_public_address, addresses)):
             raise PosterError(f"{host} is a private address; see --allow-private-addresses")
         # Connecting to the checked address rules out a second, different DNS answer.
