@@ -66,6 +66,16 @@ test('a short drag removes nothing', async ({ page }) => {
 	expect(await readStorage(page)).toEqual(storedValues)
 })
 
+test('a row opens on a tap that follows a short drag', async ({ page }) => {
+	await openList(page, 'Favorites')
+	await dragRow(page, getRow(page, 'Heat'), 50)
+	await page.mouse.up()
+
+	await getRow(page, 'Heat').click()
+
+	await expect(page.getByTestId('title-detail')).toBeVisible()
+})
+
 test('export, delete all and import restore every record offline', async ({ page }) => {
 	const parseValues = (values: Record<string, string>) =>
 		Object.fromEntries(Object.entries(values).map(([key, text]) => [key, JSON.parse(text)]))

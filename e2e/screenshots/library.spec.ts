@@ -61,6 +61,7 @@ test.describe('with saved titles', () => {
 		await pressButton(page, /^Sort by/)
 		await captureScreen('lists-sort')
 		await pressButton(page, 'Cancel')
+		await expect(page.getByText('Sort by')).toBeHidden()
 
 		await openTab(page, 'Watch Later')
 		await pressButton(page, 'Pick for me')

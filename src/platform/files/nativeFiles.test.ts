@@ -22,9 +22,9 @@ jest.mock('react-native-blob-util', () => {
 	return {
 		ios: { excludeFromBackupKey: jest.fn() },
 		config: jest.fn(({ path }) => ({
-			fetch: async (method, url) => {
+			fetch: async (...parameters) => {
 				mockFiles.set(path, 'body')
-				const info = await mockFetch(method, url)
+				const info = await mockFetch(...parameters)
 				return { info: () => info }
 			}
 		})),
@@ -66,10 +66,12 @@ beforeEach(() => {
 })
 
 describe('posters', () => {
-	test('are requested from the own server without following redirects', async () => {
+	test('are requested from the own server without redirects or HTTP caching', async () => {
 		await files.downloadPoster('/posters/a.webp', 'a.webp')
 
-		expect(mockFetch).toHaveBeenCalledWith('GET', 'https://api.logline.test/posters/a.webp')
+		expect(mockFetch).toHaveBeenCalledWith('GET', 'https://api.logline.test/posters/a.webp', {
+			'Cache-Control': 'no-store'
+		})
 		expect(BlobUtil.config).toHaveBeenCalledWith(expect.objectContaining({ followRedirect: false }))
 	})
 

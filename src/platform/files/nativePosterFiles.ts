@@ -6,6 +6,9 @@ import type { PosterFile } from './files'
 
 const DOWNLOAD_TIMEOUT_MS = 15_000
 
+// Keeps a second copy out of the system's HTTP cache, which "Delete all my data" cannot clear.
+const REQUEST_HEADERS = { 'Cache-Control': 'no-store' }
+
 // The system may purge the cache directory, and posters of saved titles must stay available offline.
 const getPosterDirectory = (): string => `${BlobUtil.fs.dirs.DocumentDir}/posters`
 const getDownloadDirectory = (): string => `${BlobUtil.fs.dirs.CacheDir}/poster-downloads`
@@ -45,7 +48,7 @@ export async function downloadPoster(url: string, name: string): Promise<PosterF
 			path: stagingPath,
 			followRedirect: false,
 			timeout: DOWNLOAD_TIMEOUT_MS
-		}).fetch('GET', url)
+		}).fetch('GET', url, REQUEST_HEADERS)
 		const { status, headers } = response.info()
 		if (!isImageResponse(status, headers as Record<string, string>)) {
 			throw new Error(`Poster response is not an image (status ${status})`)

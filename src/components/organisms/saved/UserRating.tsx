@@ -51,7 +51,7 @@ const styles = StyleSheet.create(theme => ({
 		backgroundColor: theme.colors.surface
 	},
 	label: { padding: theme.spacing.sm, fontFamily: theme.fonts.semiBold },
-	stars: { flexDirection: 'row' },
+	stars: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around', maxWidth: 276 },
 	star: {
 		width: theme.sizes.touchTarget,
 		height: theme.sizes.touchTarget,

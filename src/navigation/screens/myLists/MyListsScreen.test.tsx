@@ -165,6 +165,16 @@ test('the lists request no poster', async () => {
 	expect(adapters.files.downloadedPaths).toEqual([])
 })
 
+test('lists that are still loading are not presented as empty', async () => {
+	const storage = createMemoryStorage(storedValues)
+	const getMany = keys =>
+		keys[0].startsWith('snapshot:') ? new Promise(() => {}) : storage.getMany(keys)
+
+	await renderLists({ storage: { ...storage, getMany } })
+
+	expect(screen.getByLabelText('Loading your lists')).toBeOnTheScreen()
+})
+
 test('lists of a newer format are not presented as empty', async () => {
 	await renderLists({ storage: createMemoryStorage({ ...storedValues, formatVersion: '2' }) })
 

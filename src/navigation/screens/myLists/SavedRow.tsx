@@ -34,36 +34,40 @@ export const SavedRow = memo(function SavedRow({ field, title, record }: Props) 
 
 	return (
 		<SwipeToRemove itemId={title.id} label={removeLabel} onRemove={remove}>
-			<TitleRow
-				title={title}
-				size='compact'
-				posterProps={posterProps}
-				onPress={() => navigation.navigate('TitleDetail', { title, isFromLists: true })}
-				accessibilityHint={[stars && formatCount(stars, 'star'), noteText, dateText]
-					.filter(Boolean)
-					.join('. ')}
-				accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-				onAccessibilityAction={({ nativeEvent }) => {
-					if (nativeEvent.actionName === 'remove') remove()
-				}}>
-				{noteText !== undefined && (
-					<AppText variant='callout' numberOfLines={2}>
-						{noteText}
-					</AppText>
-				)}
-				<View style={styles.footer}>
-					{stars !== undefined && (
-						<View style={styles.stars}>
-							{STAR_VALUES.map(value => (
-								<Star key={value} isFilled={value <= stars} size={18} />
-							))}
-						</View>
+			{isSwiping => (
+				<TitleRow
+					title={title}
+					size='compact'
+					posterProps={posterProps}
+					onPress={() => {
+						if (!isSwiping) navigation.navigate('TitleDetail', { title, isFromLists: true })
+					}}
+					accessibilityHint={[stars && formatCount(stars, 'star'), noteText, dateText]
+						.filter(Boolean)
+						.join('. ')}
+					accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+					onAccessibilityAction={({ nativeEvent }) => {
+						if (nativeEvent.actionName === 'remove') remove()
+					}}>
+					{noteText !== undefined && (
+						<AppText variant='callout' numberOfLines={2}>
+							{noteText}
+						</AppText>
 					)}
-					<AppText variant='caption' color='textSecondary'>
-						{dateText}
-					</AppText>
-				</View>
-			</TitleRow>
+					<View style={styles.footer}>
+						{stars !== undefined && (
+							<View style={styles.stars}>
+								{STAR_VALUES.map(value => (
+									<Star key={value} isFilled={value <= stars} size={18} />
+								))}
+							</View>
+						)}
+						<AppText variant='caption' color='textSecondary'>
+							{dateText}
+						</AppText>
+					</View>
+				</TitleRow>
+			)}
 		</SwipeToRemove>
 	)
 })

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { StyleSheet } from 'react-native-unistyles'
@@ -13,18 +13,27 @@ interface Props {
 	itemId: string
 	label: string
 	onRemove: () => void
-	children: ReactNode
+	/** A press that ends while `isSwiping` is the release of the swipe, not a tap. */
+	children: (isSwiping: boolean) => ReactNode
 }
 
 export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
 	const swipeable = useRef<SwipeableMethods>(null)
+	const [isSwiping, setIsSwiping] = useState(false)
 	useEffect(() => swipeable.current?.reset(), [itemId])
+
+	function beginTouch(): boolean {
+		setIsSwiping(false)
+		return false
+	}
 
 	return (
 		<Swipeable
 			ref={swipeable}
 			rightThreshold={REMOVAL_DISTANCE}
 			overshootRight={false}
+			onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+			onSwipeableClose={() => setIsSwiping(false)}
 			onSwipeableOpen={onRemove}
 			renderRightActions={() => (
 				<View aria-hidden style={styles.action}>
@@ -34,7 +43,7 @@ export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
 					<Icon name='delete' color='onPrimary' />
 				</View>
 			)}>
-			{children}
+			<View onStartShouldSetResponderCapture={beginTouch}>{children(isSwiping)}</View>
 		</Swipeable>
 	)
 }
