@@ -1,5 +1,5 @@
-from logline.titles.schemas import IndexedTitle
+"""Infers the moods, vibes, poster icons and show genres that imported titles lack."""
 
+from logline.catalog.tagging.tagger import tag_titles
 
-def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
-    return titles
+__all__ = ["tag_titles"]
