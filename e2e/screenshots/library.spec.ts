@@ -90,6 +90,7 @@ test.describe('with saved titles', () => {
 		await pressButton(page, 'Delete')
 		await captureScreen('note-delete')
 		await pressButton(page, 'Cancel')
+		await expect(page.getByText('Delete this note?')).toBeHidden()
 
 		await getNoteField(page).fill('')
 		await captureScreen('note-empty')
@@ -98,6 +99,7 @@ test.describe('with saved titles', () => {
 		await pressButton(page, 'Back')
 		await captureScreen('note-discard')
 		await pressButton(page, 'Keep editing')
+		await expect(page.getByText('Discard your changes?')).toBeHidden()
 
 		await fillStorage(page)
 		await getNoteField(page).fill('Rewatch the bank scene.')
@@ -144,7 +146,7 @@ test('settings', async ({ page, openApp, captureScreen }) => {
 	await captureScreen('settings-history-cleared')
 })
 
-for (const [name, values] of Object.entries({
+for (const [name, values] of Object.entries<Record<string, string>>({
 	unreadable: { 'snapshot:mv:949': '{' },
 	'newer-format': { formatVersion: '2' },
 	'read-failed': { formatVersion: 'invalid' }

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/atoms/Touchable'
 import { SearchField } from '@/components/molecules/SearchField'
 import { OptionMenu } from '@/components/organisms/OptionMenu'
 import type { ListSort } from '@/store/savedTitles/listQuery'
+import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 import { formatCount } from '@/utils/formatCount'
 
 import { SORT_LABELS } from './listTabs'
@@ -33,7 +34,11 @@ export function ListToolbar({ titleCount, text, onTextChange, sorts, sort, onSor
 			<View style={styles.search}>
 				<SearchField
 					label='Search this list'
-					placeholder={`Search ${formatCount(titleCount, 'title')}`}
+					placeholder={
+						fontScale >= STACKED_LAYOUT_FONT_SCALE
+							? 'Search'
+							: `Search ${formatCount(titleCount, 'title')}`
+					}
 					autoCorrect={false}
 					value={text}
 					onChangeText={onTextChange}

@@ -1,5 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
@@ -20,13 +20,7 @@ export function ListsHeader({ state, navigation }: MaterialTopTabBarProps) {
 				</AppText>
 				{activeField === 'watchLater' && <RandomPicker />}
 			</View>
-			<ScrollView
-				horizontal
-				role='tablist'
-				alwaysBounceHorizontal={false}
-				keyboardShouldPersistTaps='handled'
-				showsHorizontalScrollIndicator={false}
-				contentContainerStyle={styles.tabs}>
+			<View role='tablist' style={styles.tabs}>
 				{RECORD_FIELDS.map(field => (
 					<Touchable
 						key={field}
@@ -43,7 +37,7 @@ export function ListsHeader({ state, navigation }: MaterialTopTabBarProps) {
 						<View style={styles.underline(field === activeField)} />
 					</Touchable>
 				))}
-			</ScrollView>
+			</View>
 		</View>
 	)
 }
@@ -59,13 +53,14 @@ const styles = StyleSheet.create(theme => ({
 		columnGap: theme.spacing.sm,
 		minHeight: theme.sizes.control
 	},
-	tabs: { flexGrow: 1 },
+	// With large text the tabs wrap, because a scrolling row could hide a whole tab.
+	tabs: { flexDirection: 'row', flexWrap: 'wrap' },
 	tab: {
 		flexGrow: 1,
 		alignItems: 'center',
 		justifyContent: 'center',
 		minHeight: theme.sizes.control,
-		paddingHorizontal: 6
+		paddingHorizontal: theme.spacing.xs
 	},
 	label: { fontFamily: theme.fonts.medium, fontSize: 15 },
 	underline: (isActive: boolean) => ({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import type { Title } from '@/api/title'
@@ -11,6 +11,7 @@ import { TitleFacts } from '@/components/molecules/TitleFacts'
 import { DialogFrame } from '@/components/organisms/DialogFrame'
 import { useAppSelector } from '@/store/hooks'
 import { selectSnapshotStatus } from '@/store/storage/storage.slice'
+import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 
 import { useSavedTitles } from './useSavedTitles'
 
@@ -21,6 +22,7 @@ function pickRandomTitle(titles: Title[]): Title | null {
 /** "Pick for me": suggests a random title from Watch Later. */
 export function RandomPicker() {
 	const navigation = useNavigation()
+	const hasPoster = useWindowDimensions().fontScale < STACKED_LAYOUT_FONT_SCALE
 	const isLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
 	const titles = useSavedTitles('watchLater').map(({ title }) => title)
 	const [pickedTitle, setPickedTitle] = useState<Title | null>(null)
@@ -47,7 +49,7 @@ export function RandomPicker() {
 			{pickedTitle && (
 				<DialogFrame isVisible title='How about this one?' onDismiss={close}>
 					<View style={styles.pick}>
-						<Poster title={pickedTitle} width={96} cacheOnly />
+						{hasPoster && <Poster title={pickedTitle} width={96} cacheOnly />}
 						<View aria-live='polite' style={styles.details}>
 							<AppText variant='heading' numberOfLines={2}>
 								{pickedTitle.name}
