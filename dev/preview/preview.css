@@ -44,3 +44,9 @@ body > [style*='safe-area-inset-top'] {
 	padding-top: var(--inset-top, env(safe-area-inset-top)) !important;
 	padding-bottom: var(--inset-bottom, env(safe-area-inset-bottom)) !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, FlashList loses its scroll offset. */
+#root [aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
