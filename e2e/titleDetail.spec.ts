@@ -2,16 +2,16 @@ import type { Page } from '@playwright/test'
 import type { MeaningResponse } from '@/api/searchApi'
 import type { Title } from '@/api/title'
 import { expect, test } from './support/fixtures'
+import { getQueryField, getResultRows, pressButton, submitQuery } from './support/search'
 import { completeTitle, openTitleDetail, routePosterImage } from './support/titleDetail'
 
 /** Searches the real server and opens the first result, which it returns. */
 async function openFirstResult(page: Page, query: string): Promise<Title> {
 	const responsePromise = page.waitForResponse('**/search/meaning')
-	await page.getByRole('searchbox').fill(query)
-	await page.getByRole('searchbox').press('Enter')
+	await submitQuery(page, query)
 	const { results } = (await (await responsePromise).json()) as MeaningResponse
 	const { title } = results[0]!
-	await page.getByTestId('title-row').filter({ hasText: title.synopsis }).click()
+	await getResultRows(page).filter({ hasText: title.synopsis }).click()
 	return title
 }
 
@@ -33,28 +33,28 @@ test('Back returns to the results', async ({ page }) => {
 	await page.getByTestId('title-detail').getByRole('button', { name: 'Back' }).click()
 
 	await expect(page.getByTestId('title-detail')).toBeHidden()
-	await expect(page.getByRole('searchbox')).toHaveValue('heist gone wrong')
+	await expect(getQueryField(page)).toHaveValue('heist gone wrong')
 })
 
 test('"More like this" lists other titles', async ({ page }) => {
 	const title = await openFirstResult(page, 'heist gone wrong')
 
-	await page.getByRole('button', { name: 'More like this' }).click()
+	await pressButton(page, 'More like this')
 
-	const rows = page.getByTestId('title-row').filter({ visible: true })
+	const rows = getResultRows(page)
 	await expect(rows.first()).toBeVisible()
 	await expect(rows.filter({ hasText: title.synopsis })).toHaveCount(0)
 })
 
 test('the trailer confirmation is remembered after a restart', async ({ page, openApp }) => {
 	await openTitleDetail(page, completeTitle)
-	await page.getByRole('button', { name: 'Play trailer' }).click()
-	await page.getByRole('button', { name: 'Play', exact: true }).click()
+	await pressButton(page, 'Play trailer')
+	await pressButton(page, 'Play')
 	await expect(page.getByTestId('trailer-player')).toBeVisible()
 
 	await openApp()
 	await openTitleDetail(page, completeTitle)
-	await page.getByRole('button', { name: 'Play trailer' }).click()
+	await pressButton(page, 'Play trailer')
 
 	await expect(page.getByTestId('trailer-player')).toBeVisible()
 })
@@ -68,7 +68,7 @@ test('a stream link opens outside the app after a confirmation', async ({ page, 
 	await page.getByRole('link', { name: 'Shop' }).click()
 
 	const newPagePromise = context.waitForEvent('page')
-	await page.getByRole('button', { name: 'Open', exact: true }).click()
+	await pressButton(page, 'Open')
 
 	await expect(await newPagePromise).toHaveURL(url)
 })
@@ -97,8 +97,8 @@ test('a real poster fades in over the generated art', async ({ page }) => {
 
 test('the trailer keeps playing when the layout changes to two columns', async ({ page }) => {
 	await openTitleDetail(page, completeTitle)
-	await page.getByRole('button', { name: 'Play trailer' }).click()
-	await page.getByRole('button', { name: 'Play', exact: true }).click()
+	await pressButton(page, 'Play trailer')
+	await pressButton(page, 'Play')
 
 	await page.setViewportSize({ width: 844, height: 390 })
 

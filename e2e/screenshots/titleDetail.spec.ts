@@ -1,5 +1,6 @@
 import { buildTitle } from '@/test/buildTitle'
 import { test } from '../support/fixtures'
+import { pressButton } from '../support/search'
 import { completeTitle, openTitleDetail, routePosterImage } from '../support/titleDetail'
 
 const longNameTitle = buildTitle({
@@ -60,17 +61,16 @@ test('a movie', async ({ page, captureScreen }) => {
 })
 
 test('the trailer', async ({ page, captureScreen }) => {
-	const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click()
 	await openTitleDetail(page, completeTitle)
 
-	await pressButton('Play trailer')
+	await pressButton(page, 'Play trailer')
 	await captureScreen('detail-trailer-confirmation')
-	await pressButton('Play')
+	await pressButton(page, 'Play')
 	await captureScreen('detail-trailer-playing')
-	await pressButton('Fail to load')
+	await pressButton(page, 'Fail to load')
 	await captureScreen('detail-trailer-failed')
-	await pressButton('Try again')
-	await pressButton('Refuse embedding')
+	await pressButton(page, 'Try again')
+	await pressButton(page, 'Refuse embedding')
 	await captureScreen('detail-trailer-refused')
 })
 

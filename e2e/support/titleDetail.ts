@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import type { MeaningResponse } from '@/api/searchApi'
 import type { Title } from '@/api/title'
 import { buildTitle } from '@/test/buildTitle'
+import { getResultRows, submitQuery } from './search'
 
 /** A title with data for every section of Title Detail. */
 export const completeTitle = buildTitle({
@@ -39,9 +40,8 @@ export async function openTitleDetail(page: Page, title: Title): Promise<void> {
 		inferredFilters: []
 	}
 	await page.route('**/search/meaning', route => route.fulfill({ json: response }), { times: 1 })
-	await page.getByRole('searchbox').fill('something to watch')
-	await page.getByRole('searchbox').press('Enter')
-	await page.getByTestId('title-row').click()
+	await submitQuery(page, 'something to watch')
+	await getResultRows(page).click()
 	await page.getByTestId('title-detail').waitFor()
 }
 
