@@ -9,6 +9,7 @@ from scipy.special import expit
 
 Matrix = NDArray[np.float32]
 
+L2_PENALTY = 2.0
 MAX_ITERATIONS = 60
 # L-BFGS converges sooner when the few shared weights, which every label pulls, take smaller steps.
 SHARED_WEIGHT_SCALE = 0.1
@@ -37,11 +38,8 @@ class Classifier:
         general = features.general @ self.general_weights
         return general + np.tensordot(features.specific, self.specific_weights, 1) + self.intercepts
 
-    def predict_probabilities(self, features: Features) -> Matrix:
-        return expit(self.compute_logits(features))
 
-
-def fit_classifier(features: Features, targets: Matrix, penalty: float) -> Classifier:
+def fit_classifier(features: Features, targets: Matrix) -> Classifier:
     """Minimize the log loss on `targets` (title, label) plus an L2 penalty on general weights."""
     label_count = targets.shape[1]
     general_count = features.general.shape[1] * label_count
@@ -66,11 +64,11 @@ def fit_classifier(features: Features, targets: Matrix, penalty: float) -> Class
         losses = np.maximum(logits, 0) + np.log1p(np.exp(-np.abs(logits))) - targets * logits
         squared_norm = np.square(classifier.general_weights).sum(dtype=np.float64)
         gradients = [
-            (features.general.T @ errors + penalty * classifier.general_weights).ravel(),
+            (features.general.T @ errors + L2_PENALTY * classifier.general_weights).ravel(),
             np.tensordot(errors, features.specific, 2) * SHARED_WEIGHT_SCALE,
             errors.sum(axis=0),
         ]
-        loss = losses.sum(dtype=np.float64) + penalty / 2 * squared_norm
+        loss = losses.sum(dtype=np.float64) + L2_PENALTY / 2 * squared_norm
         return float(loss), np.concatenate(gradients, dtype=np.float64)
 
     result = minimize(

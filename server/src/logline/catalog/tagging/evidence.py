@@ -1,5 +1,6 @@
-"""What a title's text says, as arrays. The title's name is never read."""
+"""What a title's text says, as arrays. Its name is no evidence."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
@@ -16,48 +17,51 @@ LABELS: tuple[Tag, ...] = (*Genre, *Mood, *Vibe)
 LABEL_COLUMNS: dict[str, int] = {label: column for column, label in enumerate(LABELS)}
 
 # A plot states its premise first; the rest is mostly incident, and costs time.
-MAX_PLOT_LENGTH = 700
+MAX_PLOT_LENGTH = 500
+# Each keyword of a longer list counts for less, because such lists include minor details.
+FULL_WEIGHT_KEYWORD_COUNT = 6
 
 
 @dataclass(frozen=True)
 class Evidence:
-    """One row per title: its encoder vector, and how often each field names each of LABELS."""
+    """One row per title: its encoder vector, and how often its text names each of LABELS.
+
+    `summary_counts` covers the synopsis and the keywords.
+    """
 
     vectors: Matrix
-    synopsis_counts: Matrix
+    summary_counts: Matrix
     plot_counts: Matrix
-    keyword_counts: Matrix
 
 
 def collect_evidence(titles: Sequence[IndexedTitle]) -> Evidence:
-    plots = [title.plot[:MAX_PLOT_LENGTH] for title in titles]
-    texts = [
-        ". ".join([title.synopsis, plot, *title.keywords])
-        for title, plot in zip(titles, plots, strict=True)
-    ]
-    keyword_columns = [
-        [column for keyword in title.keywords for column in _find_keyword_columns(keyword)]
-        for title in titles
-    ]
-    return Evidence(
-        vectors=load_encoder().encode_documents(texts),
-        synopsis_counts=count_columns([_find_label_columns(title.synopsis) for title in titles]),
-        plot_counts=count_columns([_find_label_columns(plot) for plot in plots]),
-        keyword_counts=count_columns(keyword_columns),
-    )
+    texts = []
+    summary_counts = np.zeros((len(titles), len(LABELS)), dtype=np.float32)
+    plot_counts = np.zeros_like(summary_counts)
+    for row, title in enumerate(titles):
+        synopsis = _remove_name(title.synopsis, title.name)
+        plot = _remove_name(title.plot[:MAX_PLOT_LENGTH], title.name)
+        texts.append(". ".join([synopsis, plot, *title.keywords]))
+        for column in _find_label_columns(synopsis):
+            summary_counts[row, column] += 1
+        for column in _find_label_columns(plot):
+            plot_counts[row, column] += 1
+        for keyword in title.keywords:
+            for column in _find_keyword_columns(keyword):
+                weight = min(1, FULL_WEIGHT_KEYWORD_COUNT / len(title.keywords))
+                summary_counts[row, column] += weight
+    return Evidence(load_encoder().encode_documents(texts), summary_counts, plot_counts)
 
 
 def get_label_columns(labels: Sequence[str]) -> list[int]:
-    return [LABEL_COLUMNS[label] for label in labels if label in LABEL_COLUMNS]
+    return [LABEL_COLUMNS[label] for label in labels]
 
 
-def count_columns(columns_by_row: Sequence[Sequence[int]]) -> Matrix:
-    """Return how often each row lists each column of LABELS."""
-    counts = np.zeros((len(columns_by_row), len(LABELS)), dtype=np.float32)
-    for row, columns in enumerate(columns_by_row):
-        for column in columns:
-            counts[row, column] += 1
-    return counts
+def _remove_name(text: str, name: str) -> str:
+    """Remove the whole-word occurrences of `name`, with which encyclopedia articles begin."""
+    if name not in text:
+        return text
+    return re.sub(rf"(?<!\w){re.escape(name)}(?!\w)", " ", text)
 
 
 def _find_label_columns(text: str) -> list[int]:

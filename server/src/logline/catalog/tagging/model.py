@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 
 import numpy as np
+from scipy.special import expit
 
 from logline.catalog.importers.native import read_starter_catalog
 from logline.catalog.record import TitleRecord
@@ -13,9 +14,9 @@ from logline.catalog.tagging.evidence import (
     LABELS,
     Evidence,
     collect_evidence,
-    count_columns,
     get_label_columns,
 )
+from logline.catalog.tagging.mood_rules import MATURE_CERTIFICATIONS
 from logline.encoder import load_encoder
 from logline.taxonomy import Genre, Mood, Tag, Vibe
 from logline.titles.schemas import IndexedTitle
@@ -23,23 +24,28 @@ from logline.titles.schemas import IndexedTitle
 # The genres that the common sources of show data do not have.
 INFERRED_GENRES = (Genre.HORROR, Genre.THRILLER, Genre.ROMANCE)
 
-PENALTY = 2.0
-VECTOR_WEIGHT = 1.4
+# These bring the encoder's outputs to the scale of the other features.
+VECTOR_SCALE = 1.4
+SIMILARITY_SCALE = 10
+# Frequent labels, such as friendship, would otherwise be assigned on almost no evidence.
+FREQUENCY_CORRECTION = 0.6
 FAMILY_CERTIFICATIONS = frozenset({"G", "PG", "TV-Y", "TV-Y7", "TV-G", "TV-PG"})
-MATURE_CERTIFICATIONS = frozenset({"R", "NC-17", "TV-MA"})
 
 
 @dataclass(frozen=True)
 class LabelModel:
-    """Predicts `labels` from a title's text, its facts and which of `input_genres` it has."""
+    """Predicts `labels` from a title's text, genres and facts."""
 
     labels: tuple[Tag, ...]
-    input_genres: tuple[Genre, ...]
     classifier: Classifier
+    label_frequencies: Matrix
 
     def predict_probabilities(self, titles: Sequence[IndexedTitle], evidence: Evidence) -> Matrix:
-        features = create_features(titles, evidence, self.labels, self.input_genres)
-        return self.classifier.predict_probabilities(features)
+        """Return the probabilities (title, label), corrected for the labels' frequencies."""
+        logits = self.classifier.compute_logits(_create_features(titles, evidence, self.labels))
+        ratios = self.label_frequencies / np.median(self.label_frequencies)
+        corrections: Matrix = FREQUENCY_CORRECTION * np.log(np.maximum(ratios, 1))
+        return expit(logits - corrections)
 
 
 @dataclass(frozen=True)
@@ -60,48 +66,65 @@ def read_labelled_titles() -> list[IndexedTitle]:
 
 
 def fit_label_models(labelled_titles: Sequence[IndexedTitle]) -> LabelModels:
-    # Most imported titles have a synopsis alone, so each example also appears without its plot.
-    titles = [*labelled_titles, *(t.model_copy(update={"plot": ""}) for t in labelled_titles)]
+    # Many imported titles have a synopsis alone, so each example also appears without its plot.
+    synopses = [title.model_copy(update={"plot": ""}) for title in labelled_titles]
+    titles = [*labelled_titles, *synopses]
     evidence = collect_evidence(titles)
-    targets = count_columns([get_label_columns([*t.genres, *t.moods, *t.vibes]) for t in titles])
 
-    def fit_model(labels: tuple[Tag, ...]) -> LabelModel:
-        input_genres = tuple(genre for genre in Genre if genre not in labels)
-        features = create_features(titles, evidence, labels, input_genres)
-        classifier = fit_classifier(features, targets[:, get_label_columns(labels)], PENALTY)
-        return LabelModel(labels, input_genres, classifier)
+    def fit_model(labels: tuple[Tag, ...], assigned_labels: list[list[str]]) -> LabelModel:
+        features = _create_features(titles, evidence, labels)
+        targets = _create_indicators(assigned_labels, labels)
+        return LabelModel(labels, fit_classifier(features, targets), targets.mean(axis=0))
 
-    return LabelModels(fit_model(INFERRED_GENRES), fit_model(tuple(Mood)), fit_model(tuple(Vibe)))
+    return LabelModels(
+        genres=fit_model(INFERRED_GENRES, [title.genres for title in titles]),
+        moods=fit_model(tuple(Mood), [title.moods for title in titles]),
+        vibes=fit_model(tuple(Vibe), [title.vibes for title in titles]),
+    )
 
 
-def create_features(
-    titles: Sequence[IndexedTitle],
-    evidence: Evidence,
-    labels: tuple[Tag, ...],
-    input_genres: tuple[Genre, ...],
+def _create_features(
+    titles: Sequence[IndexedTitle], evidence: Evidence, labels: tuple[Tag, ...]
 ) -> Features:
-    genres = count_columns([get_label_columns(title.genres) for title in titles])
-    facts = np.array([_get_facts(title) for title in titles], dtype=np.float32)
-    general = [VECTOR_WEIGHT * evidence.vectors, genres[:, get_label_columns(input_genres)], facts]
+    input_genres = [genre for genre in Genre if genre not in labels]
+    general = [
+        VECTOR_SCALE * evidence.vectors,
+        _create_indicators([title.genres for title in titles], input_genres),
+        np.array([_get_facts(title) for title in titles], dtype=np.float32),
+    ]
 
     columns = get_label_columns(labels)
-    similarities = (evidence.vectors @ _encode_labels().T)[:, columns] * 10
-    premise_counts = (evidence.synopsis_counts + evidence.keyword_counts)[:, columns]
+    # Similarities are relative to the title's other labels, because a long text raises them all.
+    similarities = SIMILARITY_SCALE * evidence.vectors @ _encode_labels().T
+    similarities = (similarities - similarities.mean(axis=1, keepdims=True))[:, columns]
+    summary_counts = evidence.summary_counts[:, columns]
     plot_counts = evidence.plot_counts[:, columns]
+    mentions = np.minimum(summary_counts + plot_counts, 1)
     specific = [
         similarities,
-        np.log1p(premise_counts),
+        similarities - similarities.max(axis=1, keepdims=True),
+        np.log1p(summary_counts),
         np.log1p(plot_counts),
-        np.minimum(premise_counts + plot_counts, 1),
+        mentions,
+        np.log1p(mentions.sum(axis=1, keepdims=True) - mentions),
     ]
     return Features(np.hstack(general), np.stack(specific, axis=2))
 
 
+def _create_indicators(assigned_labels: Sequence[list[str]], labels: Sequence[Tag]) -> Matrix:
+    rows = [[label in assigned for label in labels] for assigned in assigned_labels]
+    return np.array(rows, dtype=np.float32)
+
+
 def _get_facts(title: IndexedTitle) -> list[bool]:
+    is_show = title.kind == "tv"
     return [
-        title.kind == "tv",
+        is_show,
         title.certification in FAMILY_CERTIFICATIONS,
         title.certification in MATURE_CERTIFICATIONS,
+        title.year is not None and title.year < 2000,
+        title.runtime_min is not None and is_show and title.runtime_min < 35,
+        title.runtime_min is not None and not is_show and title.runtime_min >= 140,
     ]
 
 

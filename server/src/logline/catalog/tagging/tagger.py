@@ -8,15 +8,16 @@ from logline.catalog.tagging.classifier import Matrix
 from logline.catalog.tagging.evidence import Evidence, collect_evidence
 from logline.catalog.tagging.icons import choose_icon_names
 from logline.catalog.tagging.model import load_label_models
-from logline.taxonomy import Genre, Mood, Tag
+from logline.catalog.tagging.mood_rules import get_min_probability, is_mood_plausible
+from logline.taxonomy import Tag
 from logline.titles.schemas import IndexedTitle
 
 MAX_MOOD_COUNT = 3
 MAX_VIBE_COUNT = 5
 MIN_GENRE_PROBABILITY = 0.35
-MIN_MOOD_PROBABILITY = 0.45
-MIN_VIBE_PROBABILITY = 0.4
-MIN_FIRST_VIBE_PROBABILITY = 0.25
+MIN_VIBE_PROBABILITY = 0.72
+# A title without such a vibe gets its best one at a lower probability.
+MIN_FIRST_VIBE_PROBABILITY = 0.6
 
 
 def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
@@ -50,11 +51,11 @@ def _add_show_genres(titles: Sequence[IndexedTitle], evidence: Evidence) -> None
 
 def _add_moods(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
     model = load_label_models().moods
+    min_probabilities = [get_min_probability(mood) for mood in model.labels]
     probabilities = model.predict_probabilities(titles, evidence)
     for title, row in zip(titles, probabilities, strict=True):
-        moods = _select_labels(model.labels, row, MIN_MOOD_PROBABILITY)
-        if Genre.HORROR in title.genres:
-            moods = [mood for mood in moods if mood not in (Mood.COZY, Mood.FEEL_GOOD)]
+        moods = _select_labels(model.labels, row, min_probabilities)
+        moods = [mood for mood in moods if is_mood_plausible(mood, title)]
         title.moods = title.moods or moods[:MAX_MOOD_COUNT]
 
 
@@ -75,7 +76,9 @@ def _add_icons(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
         title.poster_icon_name = title.poster_icon_name or icon_name
 
 
-def _select_labels(labels: Sequence[Tag], probabilities: Matrix, minimum: float) -> list[str]:
+def _select_labels(
+    labels: Sequence[Tag], probabilities: Matrix, minimum: float | list[float]
+) -> list[str]:
     """Return the labels whose probability reaches `minimum`, most probable first."""
     columns = np.flatnonzero(probabilities >= minimum).tolist()
     return [labels[column].value for column in sorted(columns, key=lambda c: -probabilities[c])]

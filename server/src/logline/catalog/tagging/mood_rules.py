@@ -1,0 +1,52 @@
+"""Constraints on moods, the labels whose errors users notice most."""
+
+from logline.taxonomy import Certification, Genre, Mood
+from logline.titles.schemas import IndexedTitle
+
+MATURE_CERTIFICATIONS = frozenset({Certification.R, Certification.NC_17, Certification.TV_MA})
+
+DEFAULT_MIN_PROBABILITY = 0.55
+# The classifier overestimates the moods that depend on a title's treatment of its subject.
+MIN_PROBABILITIES: dict[str, float] = {
+    Mood.COZY: 0.6,
+    Mood.DARK: 0.6,
+    Mood.EPIC: 0.7,
+    Mood.FEEL_GOOD: 0.65,
+    Mood.INSPIRING: 0.65,
+    Mood.MIND_BENDING: 0.75,
+    Mood.NOSTALGIC: 0.75,
+    Mood.TEARJERKER: 0.7,
+}
+# A title that has genres needs one of these.
+REQUIRED_GENRES: dict[str, set[Genre]] = {
+    Mood.FUNNY: {Genre.COMEDY},
+    Mood.ROMANTIC: {Genre.ROMANCE, Genre.SOAP},
+    Mood.SCARY: {Genre.HORROR},
+    Mood.FEEL_GOOD: {
+        Genre.COMEDY,
+        Genre.FAMILY,
+        Genre.KIDS,
+        Genre.MUSIC,
+        Genre.REALITY,
+        Genre.ROMANCE,
+        Genre.SPORT,
+    },
+}
+EXCLUDED_GENRES: dict[str, set[Genre]] = {
+    Mood.COZY: {Genre.ACTION, Genre.HORROR, Genre.THRILLER, Genre.WAR},
+    Mood.DARK: {Genre.FAMILY, Genre.KIDS},
+    Mood.FEEL_GOOD: {Genre.HORROR, Genre.THRILLER},
+}
+
+
+def get_min_probability(mood: str) -> float:
+    return MIN_PROBABILITIES.get(mood, DEFAULT_MIN_PROBABILITY)
+
+
+def is_mood_plausible(mood: str, title: IndexedTitle) -> bool:
+    """Return whether `mood` agrees with the genres and the certification of `title`."""
+    if mood == Mood.COZY and title.certification in MATURE_CERTIFICATIONS:
+        return False
+    if title.genres and mood in REQUIRED_GENRES and REQUIRED_GENRES[mood].isdisjoint(title.genres):
+        return False
+    return EXCLUDED_GENRES.get(mood, set()).isdisjoint(title.genres)
