@@ -49,10 +49,10 @@ function buildPool(matches: Match[], requestFilters: MeaningRequest['filters'], 
 }
 
 function searchExact(catalog: readonly Title[], request: ExactRequest): ExactResponse {
-	const { q, limit = DEFAULT_POOL_SIZE, offset = 0, pageSize = limit, ...filters } = request
+	const { q, limit = DEFAULT_POOL_SIZE, offset = 0, pageSize, ...filters } = request
 	const matches = catalog.map(title => ({ title, score: scoreName(q, title), matchReasons: [] }))
 	return buildPool(matches, filters, limit)
-		.slice(offset, offset + pageSize)
+		.slice(offset, offset + (pageSize ?? limit))
 		.map(({ title, score }) => ({ id: title.id, score, title }))
 }
 
@@ -60,7 +60,8 @@ function searchMeaning(
 	catalog: readonly Title[],
 	request: MeaningRequest
 ): Omit<MeaningResponse, 'catalogVersion'> {
-	const { text = '', topK = DEFAULT_POOL_SIZE, offset = 0, pageSize = topK } = request
+	const { text = '', topK = DEFAULT_POOL_SIZE, offset = 0 } = request
+	const pageSize = request.pageSize ?? topK
 	const seedTitle = catalog.find(title => title.id === request.seedTitleId)
 	if (request.seedTitleId && !seedTitle && text === '') throw createStatusError(404)
 

@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test'
 
-import type { MeaningRequest } from '@/api/searchApi'
-import { buildHeistCatalog } from '@/test/buildTitle'
-
-import { createFakeSearchApi } from '../dev/fakeSearchApi'
 import { expect, test } from './support/fixtures'
 import {
 	applyFilters,
@@ -11,21 +7,13 @@ import {
 	getResultRows,
 	openFilters,
 	pressButton,
+	routeHeistCatalog,
 	scrollResults,
 	selectRadio,
 	submitQuery
 } from './support/search'
 
 const MAX_MOUNTED_ROW_COUNT = 30
-
-/** Answers the app's HTTP requests from a generated catalog of `titleCount` heists. */
-async function routeHeistCatalog(page: Page, titleCount: number): Promise<void> {
-	const searchApi = createFakeSearchApi({ catalog: buildHeistCatalog(titleCount) })
-	await page.route('**/search/meaning', async route => {
-		const request: MeaningRequest = route.request().postDataJSON()
-		await route.fulfill({ json: await searchApi.searchMeaning(request) })
-	})
-}
 
 function getRow(page: Page, name: string) {
 	return page.getByRole('button', { name: new RegExp(`^${name},`) })

@@ -6,6 +6,8 @@ import {
 	getResultRows,
 	openFilters,
 	pressButton,
+	routeHeistCatalog,
+	scrollResults,
 	selectRadio,
 	submitQuery
 } from '../support/search'
@@ -62,6 +64,9 @@ test('Quick Picks', async ({ page, openApp, captureScreen }) => {
 	await pressButton(page, 'Show results')
 	await getResultRows(page).first().waitFor()
 	await captureScreen('results-quick-picks')
+
+	for (const label of ['Cozy', 'Comedy', 'Whodunit']) await pressButton(page, `Remove ${label}`)
+	await captureScreen('results-no-query')
 })
 
 test('Filters', async ({ page, openApp, captureScreen }) => {
@@ -141,4 +146,53 @@ test('Results after a failure', async ({ page, context, openApp, captureScreen }
 	await context.setOffline(true)
 	await page.getByText('Waiting for a connection').waitFor()
 	await captureScreen('results-offline')
+})
+
+test('Results after a failed later page', async ({ page, openApp, captureScreen }) => {
+	await routeHeistCatalog(page, 50)
+	await openApp({ api: 'server' })
+	await submitQuery(page, 'heist')
+	await getResultRows(page).first().waitFor()
+	await page.route('**/search/meaning', route => route.abort())
+	await scrollResults(page, 10_000)
+	await page.getByRole('button', { name: 'Retry' }).waitFor()
+	await scrollResults(page, 10_000)
+	await captureScreen('results-page-failed')
+})
+
+test('Results when every match is rated', async ({ page, openApp, captureScreen }) => {
+	await routeHeistCatalog(page, 1)
+	await openApp({ api: 'server' })
+	await applyFilters(page, () => page.getByRole('checkbox', { name: /^Hide titles/ }).click())
+	await submitQuery(page, 'heist')
+	await getResultRows(page).click()
+	await page.getByLabel(/4 stars/).click()
+	await pressButton(page, 'Back')
+	await page.getByText("You've rated every match").waitFor()
+	await captureScreen('results-all-rated')
+})
+
+test('The error boundary', async ({ page, openApp, captureScreen }) => {
+	await openApp()
+	// Every result row formats its rating with this method.
+	await page.evaluate(() => Reflect.deleteProperty(Number.prototype, 'toFixed'))
+	await submitQuery(page, 'heist gone wrong')
+	await page.getByText('Something went wrong').waitFor()
+	await captureScreen('crash')
+})
+
+test.describe('on a tablet', () => {
+	test.use({ viewport: { width: 834, height: 1112 }, deviceScaleFactor: 1 })
+
+	test('the discovery screens', async ({ page, openApp, captureScreen }) => {
+		await openApp()
+		await captureScreen('tablet-search')
+		await pressButton(page, 'Tense')
+		await captureScreen('tablet-quick-picks')
+		await pressButton(page, 'Show results')
+		await getResultRows(page).first().waitFor()
+		await captureScreen('tablet-results')
+		await openFilters(page)
+		await captureScreen('tablet-filters')
+	})
 })

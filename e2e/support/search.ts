@@ -1,5 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
+import type { MeaningRequest } from '@/api/searchApi'
+import { buildHeistCatalog } from '@/test/buildTitle'
+
+import { createFakeSearchApi } from '../../dev/fakeSearchApi'
+
 export function getQueryField(page: Page): Locator {
 	return page.getByRole('searchbox', { name: 'Search query' })
 }
@@ -66,4 +71,13 @@ export async function collectRowLabels(page: Page): Promise<string[]> {
 		mountedLabels.forEach(label => labels.add(label))
 	}
 	return [...labels]
+}
+
+/** Answers the app's HTTP requests from a generated catalog of `titleCount` heists. */
+export async function routeHeistCatalog(page: Page, titleCount: number): Promise<void> {
+	const searchApi = createFakeSearchApi({ catalog: buildHeistCatalog(titleCount) })
+	await page.route('**/search/meaning', async route => {
+		const request: MeaningRequest = route.request().postDataJSON()
+		await route.fulfill({ json: await searchApi.searchMeaning(request) })
+	})
 }

@@ -101,11 +101,14 @@ describe('requests', () => {
 		)
 	})
 
-	test('a request has no cookies and no header but its content type', async () => {
+	test('a request is anonymous and bypasses the HTTP cache', async () => {
 		await startRequest(searchApi.searchMeaning({ text: 'heist' }))
 
 		expect(requests[0].withCredentials).toBe(false)
-		expect(requests[0].headers).toEqual({ 'content-type': 'application/json' })
+		expect(requests[0].headers).toEqual({
+			'cache-control': 'no-store',
+			'content-type': 'application/json'
+		})
 	})
 })
 

@@ -34,8 +34,14 @@ function requestJson<Result>(
 }
 
 export function createHttpSearchApi({ baseUrl }: { baseUrl: string }): SearchApi {
-	// React Native sends cookies unless `credentials` is 'omit'.
-	const client = createClient<paths>({ baseUrl, credentials: 'omit' })
+	const client = createClient<paths>({
+		baseUrl,
+		// React Native sends cookies by default.
+		credentials: 'omit',
+		// Keeps queries out of the system's HTTP cache, which the app cannot clear. React Native's
+		// `fetch` implements the `cache` option as a timestamp in the URL, so this is a header.
+		headers: { 'Cache-Control': 'no-store' }
+	})
 	return {
 		searchMeaning: (body, callerSignal) =>
 			requestJson(

@@ -1,15 +1,13 @@
 import { createContext, useContext } from 'react'
 
-import type { ToastProps } from '@/components/molecules/Toast'
-
-export interface ToastOptions extends ToastProps {
+export interface ToastOptions {
+	message: string
 	durationMs?: number
 }
 
 export interface ToastControls {
 	/** Replaces the visible toast, if there is one. */
 	showToast: (options: ToastOptions) => void
-	hideToast: () => void
 }
 
 export const ToastContext = createContext<ToastControls | null>(null)

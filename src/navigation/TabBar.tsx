@@ -61,6 +61,8 @@ const styles = StyleSheet.create(theme => ({
 	bar: (bottomInset: number) => ({
 		alignItems: 'center',
 		paddingBottom: bottomInset,
+		borderTopWidth: 1,
+		borderTopColor: theme.colors.barBorder,
 		backgroundColor: theme.colors.bar
 	}),
 	tabs: { flexDirection: 'row', width: '100%', maxWidth: theme.sizes.contentMaxWidth },

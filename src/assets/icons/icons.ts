@@ -22,16 +22,13 @@ import InfoIcon from './info.svg'
 import LayersIcon from './layers.svg'
 import LockIcon from './lock.svg'
 import MovieIcon from './movie.svg'
-import NorthWestIcon from './north_west.svg'
 import OpenInNewIcon from './open_in_new.svg'
 import PaletteIcon from './palette.svg'
-import PersonIcon from './person.svg'
 import PlayArrowIcon from './play_arrow-fill.svg'
 import RefreshIcon from './refresh.svg'
 import SearchIcon from './search.svg'
 import SearchOffIcon from './search_off.svg'
 import SettingsIcon from './settings.svg'
-import ShareIcon from './share.svg'
 import ShuffleIcon from './shuffle.svg'
 import SortIcon from './sort.svg'
 import StarIcon from './star.svg'
@@ -66,16 +63,13 @@ export const icons = {
 	layers: LayersIcon,
 	lock: LockIcon,
 	movie: MovieIcon,
-	northWest: NorthWestIcon,
 	openInNew: OpenInNewIcon,
 	palette: PaletteIcon,
-	person: PersonIcon,
 	playArrow: PlayArrowIcon,
 	refresh: RefreshIcon,
 	search: SearchIcon,
 	searchOff: SearchOffIcon,
 	settings: SettingsIcon,
-	share: ShareIcon,
 	shuffle: ShuffleIcon,
 	sort: SortIcon,
 	star: StarIcon,

@@ -1,5 +1,5 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
-import { StyleSheet, useUnistyles } from 'react-native-unistyles'
+import { type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
 
 import type { IconName } from '@/assets/icons/icons'
 import type { ColorName } from '@/theme/themes'
@@ -24,7 +24,6 @@ interface Props {
 	size?: 'regular' | 'small'
 	icon?: IconName
 	disabled?: boolean
-	isLoading?: boolean
 	accessibilityLabel?: string
 	style?: StyleProp<ViewStyle>
 }
@@ -36,22 +35,18 @@ export function Button({
 	size = 'regular',
 	icon,
 	disabled = false,
-	isLoading = false,
 	accessibilityLabel = label,
 	style
 }: Props) {
-	const { theme } = useUnistyles()
 	const { fill, content } = VARIANT_COLORS[variant]
 	const isSmall = size === 'small'
 	return (
 		<Touchable
 			aria-label={accessibilityLabel}
-			aria-busy={isLoading}
-			disabled={disabled || isLoading}
+			disabled={disabled}
 			onPress={onPress}
 			style={[styles.button(fill, isSmall), style]}>
-			{isLoading && <ActivityIndicator color={theme.colors[content]} />}
-			{icon && !isLoading && <Icon name={icon} size={isSmall ? 18 : 22} color={content} />}
+			{icon && <Icon name={icon} size={isSmall ? 18 : 22} color={content} />}
 			<AppText variant={isSmall ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
 				{label}
 			</AppText>

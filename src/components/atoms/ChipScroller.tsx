@@ -25,7 +25,6 @@ export function ChipScroller(props: Props) {
 const styles = StyleSheet.create(theme => ({
 	scroller: { flexGrow: 0 },
 	content: {
-		flexGrow: 1,
 		alignItems: 'center',
 		gap: theme.spacing.sm,
 		paddingHorizontal: theme.spacing.lg

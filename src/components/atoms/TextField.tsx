@@ -32,9 +32,7 @@ const styles = StyleSheet.create(theme => ({
 		paddingVertical: theme.spacing.sm,
 		fontFamily: theme.fonts.regular,
 		fontSize: theme.typography.body.fontSize,
-		color: theme.colors.text,
-		outlineWidth: 0,
-		outlineStyle: 'solid'
+		color: theme.colors.text
 	},
 	filled: (hasError: boolean) => ({
 		paddingHorizontal: theme.spacing.md,

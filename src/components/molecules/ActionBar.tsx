@@ -37,6 +37,8 @@ const styles = StyleSheet.create(theme => ({
 		alignItems: 'center',
 		paddingTop: 6,
 		paddingBottom: Math.max(bottomInset, theme.spacing.md),
+		borderTopWidth: 1,
+		borderTopColor: theme.colors.barBorder,
 		backgroundColor: theme.colors.bar
 	}),
 	content: { width: '100%', maxWidth: theme.sizes.contentMaxWidth },

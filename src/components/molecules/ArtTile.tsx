@@ -39,7 +39,7 @@ export function ArtTile({ label, art: { Glyph, colors }, isSelected, onPress }: 
 			{isSelected && (
 				<View style={styles.selection}>
 					<View style={styles.checkMark}>
-						<Icon name='check' size={16} color='background' />
+						<Icon name='check' size={16} color='primary' />
 					</View>
 				</View>
 			)}
@@ -72,9 +72,9 @@ const styles = StyleSheet.create(theme => ({
 	selection: {
 		...fillStyle,
 		padding: 7,
-		borderWidth: 2,
+		borderWidth: theme.isDark ? 2 : 3,
 		borderRadius: theme.radius.md,
-		borderColor: theme.colors.text
+		borderColor: theme.isDark ? theme.colors.onArtwork : theme.colors.primary
 	},
 	checkMark: {
 		width: 20,
@@ -82,6 +82,6 @@ const styles = StyleSheet.create(theme => ({
 		alignItems: 'center',
 		justifyContent: 'center',
 		borderRadius: theme.radius.full,
-		backgroundColor: theme.colors.text
+		backgroundColor: theme.colors.onArtwork
 	}
 }))

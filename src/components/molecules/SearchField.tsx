@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { View, type TextInput } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
@@ -6,7 +6,7 @@ import { Icon } from '@/components/atoms/Icon'
 import { IconButton } from '@/components/atoms/IconButton'
 import { TextField, type TextFieldProps } from '@/components/atoms/TextField'
 
-interface Props extends Omit<TextFieldProps, 'isBare' | 'ref' | 'style'> {
+interface Props extends Omit<TextFieldProps, 'isBare' | 'onFocus' | 'ref' | 'style'> {
 	label: string
 	value: string
 	onChangeText: (text: string) => void
@@ -16,6 +16,8 @@ interface Props extends Omit<TextFieldProps, 'isBare' | 'ref' | 'style'> {
 
 export function SearchField({ label, onSubmit, trailing, hasError = false, ...props }: Props) {
 	const inputRef = useRef<TextInput>(null)
+	// Until the first edit, text that the field opened with gets the clear button's width.
+	const [wasFocused, setWasFocused] = useState(false)
 
 	function clearText() {
 		props.onChangeText('')
@@ -33,11 +35,13 @@ export function SearchField({ label, onSubmit, trailing, hasError = false, ...pr
 				enterKeyHint='search'
 				autoCapitalize='none'
 				autoComplete='off'
+				maxFontSizeMultiplier={1.5}
+				onFocus={() => setWasFocused(true)}
 				onSubmitEditing={onSubmit}
 				{...props}
 				style={styles.input}
 			/>
-			{props.value !== '' && (
+			{wasFocused && props.value !== '' && (
 				<IconButton
 					icon='close'
 					iconSize={18}

@@ -13,11 +13,11 @@ interface Props {
 export function SectionHeader({ title, hint, action }: Props) {
 	return (
 		<View style={styles.header}>
-			<AppText variant='heading' role='heading'>
+			<AppText variant='heading' role='heading' style={styles.text}>
 				{title}
 			</AppText>
 			{hint && (
-				<AppText variant='caption' color='textSecondary' style={styles.hint}>
+				<AppText variant='caption' color='textSecondary' style={styles.text}>
 					{hint}
 				</AppText>
 			)}
@@ -45,7 +45,7 @@ const styles = StyleSheet.create(theme => ({
 		columnGap: theme.spacing.sm,
 		minHeight: theme.sizes.touchTarget
 	},
-	hint: { flexShrink: 1 },
+	text: { flexShrink: 1, paddingVertical: theme.spacing.xs },
 	action: {
 		minWidth: theme.sizes.touchTarget,
 		minHeight: theme.sizes.touchTarget,

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native-unistyles'
 import { AppText } from '@/components/atoms/AppText'
 import { Touchable } from '@/components/atoms/Touchable'
 
-export interface ToastProps {
+interface Props {
 	message: string
 	action?: { label: string; onPress: () => void }
 }
 
-export function Toast({ message, action }: ToastProps) {
+export function Toast({ message, action }: Props) {
 	return (
 		<View style={styles.toast}>
 			<AppText variant='callout' color='onInverseSurface' numberOfLines={4} style={styles.message}>

@@ -11,8 +11,8 @@ import { useAppSelector } from '@/store/hooks'
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/store/search/searchQuery'
 
 const PLACEHOLDERS: Record<SearchMode, string> = {
-	meaning: 'A mood, a vibe or a plot',
-	exact: 'A title, typos and all'
+	meaning: 'Mood, vibe or plot',
+	exact: 'Movie or show title'
 }
 
 export function QueryField({ mode, input }: { mode: SearchMode; input: QueryInput }) {

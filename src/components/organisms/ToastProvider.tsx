@@ -12,33 +12,22 @@ const DEFAULT_DURATION_MS = 3000
 export function ToastProvider({ children }: { children: ReactNode }) {
 	const insets = useSafeAreaInsets()
 	const [toast, setToast] = useState<ToastOptions | null>(null)
-	const controls = useMemo<ToastControls>(
-		() => ({ showToast: setToast, hideToast: () => setToast(null) }),
-		[]
-	)
+	const controls = useMemo<ToastControls>(() => ({ showToast: setToast }), [])
 
 	useEffect(() => {
 		if (!toast) return
 		AccessibilityInfo.announceForAccessibility(toast.message)
-		const timer = setTimeout(controls.hideToast, toast.durationMs ?? DEFAULT_DURATION_MS)
+		const timer = setTimeout(() => setToast(null), toast.durationMs ?? DEFAULT_DURATION_MS)
 		return () => clearTimeout(timer)
-	}, [toast, controls])
-
-	const action = toast?.action && {
-		label: toast.action.label,
-		onPress: () => {
-			controls.hideToast()
-			toast.action?.onPress()
-		}
-	}
+	}, [toast])
 
 	return (
 		<ToastContext value={controls}>
 			{children}
 			{toast && (
-				<View pointerEvents='box-none' style={styles.host(insets.bottom)}>
+				<View pointerEvents='none' style={styles.host(insets.bottom)}>
 					<Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
-						<Toast message={toast.message} action={action} />
+						<Toast message={toast.message} />
 					</Animated.View>
 				</View>
 			)}

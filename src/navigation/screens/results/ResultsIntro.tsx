@@ -1,17 +1,20 @@
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import type { Title } from '@/api/title'
 import { AppText } from '@/components/atoms/AppText'
 import { TitleShortcut } from '@/components/molecules/TitleShortcut'
 import type { SearchQuery } from '@/store/search/searchQuery'
+import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 import { formatTag } from '@/utils/format'
+
+import type { SearchResults } from './useSearchResults'
 
 const MAX_TITLE_MATCH_COUNT = 2
 
 interface Props {
 	query: SearchQuery
-	titleMatches: readonly Title[]
+	search: SearchResults
 	onOpenTitle: (title: Title) => void
 }
 
@@ -20,12 +23,16 @@ function getHeading(query: SearchQuery): string | null {
 	return query.kind === 'vibe' ? formatTag(query.vibe) : null
 }
 
-/** The content above the rows: the origin of an untyped query, and near-certain name matches. */
-export function ResultsIntro({ query, titleMatches, onOpenTitle }: Props) {
+function formatMatchCount({ matchCount, hasUncountedMatches }: SearchResults): string {
+	if (hasUncountedMatches) return `${matchCount}+ matches`
+	return matchCount === 1 ? '1 match' : `${matchCount.toLocaleString('en-US')} matches`
+}
+
+/** The content above the rows: the origin of an untyped query, name matches and the count. */
+export function ResultsIntro({ query, search, onOpenTitle }: Props) {
+	const { fontScale } = useWindowDimensions()
 	const heading = getHeading(query)
-	// A mood or a vibe that equals the name of a title does not mean that the user wants that title.
-	const shortcuts = query.kind === 'text' ? titleMatches.slice(0, MAX_TITLE_MATCH_COUNT) : []
-	if (!heading && shortcuts.length === 0) return null
+	const hasRows = search.status === 'ready'
 	return (
 		<View style={styles.intro}>
 			{heading && (
@@ -33,7 +40,7 @@ export function ResultsIntro({ query, titleMatches, onOpenTitle }: Props) {
 					{heading}
 				</AppText>
 			)}
-			{shortcuts.map(title => (
+			{search.titleMatches.slice(0, MAX_TITLE_MATCH_COUNT).map(title => (
 				<TitleShortcut
 					key={title.id}
 					title={title}
@@ -41,10 +48,33 @@ export function ResultsIntro({ query, titleMatches, onOpenTitle }: Props) {
 					onPress={onOpenTitle}
 				/>
 			))}
+			{(hasRows || search.status === 'loading') && (
+				<View style={styles.summary}>
+					<AppText variant='caption' color='textSecondary' aria-live='polite'>
+						{hasRows ? formatMatchCount(search) : 'Searching…'}
+					</AppText>
+					{hasRows && fontScale < STACKED_LAYOUT_FONT_SCALE && (
+						<AppText variant='caption' color='textSecondary' aria-hidden>
+							Press and hold to watch later
+						</AppText>
+					)}
+				</View>
+			)}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create(theme => ({
-	intro: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg, paddingVertical: 6 }
+	intro: {
+		gap: theme.spacing.sm,
+		paddingHorizontal: theme.spacing.lg,
+		paddingTop: 6,
+		paddingBottom: 2
+	},
+	summary: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'space-between',
+		columnGap: theme.spacing.md
+	}
 }))

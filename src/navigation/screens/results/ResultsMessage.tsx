@@ -15,8 +15,8 @@ import type { SearchResults } from './useSearchResults'
 export const UNAVAILABLE_MESSAGE = 'Search is unavailable, try again'
 
 const IDLE_MESSAGES: Record<SearchMode, string> = {
-	meaning: 'Describe a mood, a vibe or a plot in the field above.',
-	exact: 'Type the name of a movie or show in the field above.'
+	meaning: 'Describe a mood, a vibe or a plot above.',
+	exact: 'Type the name of a movie or show above.'
 }
 
 const NO_MATCH_MESSAGES: Record<SearchMode, string> = {
@@ -66,7 +66,7 @@ export function ResultsMessage({ search, mode, onSwitchMode }: Props) {
 			<EmptyState
 				icon='cloudOff'
 				title={UNAVAILABLE_MESSAGE}
-				message="The search service didn't answer as expected."
+				message='This is usually temporary.'
 				actions={mode === 'meaning' ? [retryAction, switchAction] : [retryAction]}
 			/>
 		)
@@ -94,10 +94,8 @@ export function ResultsMessage({ search, mode, onSwitchMode }: Props) {
 	return (
 		<EmptyState
 			icon='searchOff'
-			title='No matches'
-			message={
-				isFiltered ? 'Nothing fits both your search and your filters.' : NO_MATCH_MESSAGES[mode]
-			}
+			title={search.titleMatches.length > 0 ? 'No other matches' : 'No matches'}
+			message={isFiltered ? 'Nothing fits this search and your filters.' : NO_MATCH_MESSAGES[mode]}
 			actions={isFiltered ? [filterAction, switchAction] : [switchAction]}
 		/>
 	)

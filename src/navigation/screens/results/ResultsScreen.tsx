@@ -44,9 +44,7 @@ export function ResultsScreen({ route }: { route: RouteProp<ParamList, RouteName
 		changeParams({ query: { kind: 'text', mode, text } })
 	}
 
-	const intro = (
-		<ResultsIntro query={query} titleMatches={search.titleMatches} onOpenTitle={openTitle} />
-	)
+	const intro = <ResultsIntro query={query} search={search} onOpenTitle={openTitle} />
 
 	return (
 		<Screen testID='results-screen'>
@@ -56,7 +54,11 @@ export function ResultsScreen({ route }: { route: RouteProp<ParamList, RouteName
 				onSubmit={submitText}
 				onBack={() => navigation.goBack()}
 			/>
-			<ResultsToolbar params={route.params} search={search} onChangeParams={changeParams} />
+			<ResultsToolbar
+				params={route.params}
+				inferredFilters={search.inferredFilters}
+				onChangeParams={changeParams}
+			/>
 			<OfflineBanner />
 			{search.status === 'ready' ? (
 				<ResultsList

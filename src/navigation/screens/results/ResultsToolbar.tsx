@@ -1,9 +1,8 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { StyleSheet } from 'react-native-unistyles'
 
 import { SORT_OPTIONS } from '@/api/filters'
-import { AppText } from '@/components/atoms/AppText'
+import type { InferredFilter } from '@/api/searchApi'
 import { Chip } from '@/components/atoms/Chip'
 import { ChipScroller } from '@/components/atoms/ChipScroller'
 import { RemovableChip } from '@/components/atoms/RemovableChip'
@@ -16,21 +15,14 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { getQueryMode, switchQueryMode } from '@/store/search/searchQuery'
 import { capitalize, formatTag } from '@/utils/format'
 
-import type { SearchResults } from './useSearchResults'
-
 interface Props {
 	params: ResultsParams
-	search: SearchResults
+	inferredFilters: readonly InferredFilter[]
 	onChangeParams: (params: ResultsParams) => void
 }
 
-function formatMatchCount({ matchCount, hasUncountedMatches }: SearchResults): string {
-	if (hasUncountedMatches) return `${matchCount}+ matches`
-	return matchCount === 1 ? '1 match' : `${matchCount.toLocaleString('en-US')} matches`
-}
-
-/** The sort order, one removable chip for everything that narrows the search, and the count. */
-export function ResultsToolbar({ params, search, onChangeParams }: Props) {
+/** The sort order, and one removable chip for everything that narrows the search. */
+export function ResultsToolbar({ params, inferredFilters, onChangeParams }: Props) {
 	const { query, disabledInferredFilters = [] } = params
 	const dispatch = useAppDispatch()
 	const { sort } = useAppSelector(selectFilters)
@@ -38,7 +30,7 @@ export function ResultsToolbar({ params, search, onChangeParams }: Props) {
 	const [isSortMenuVisible, setIsSortMenuVisible] = useState(false)
 
 	return (
-		<View style={styles.toolbar}>
+		<View>
 			<ChipScroller>
 				<Chip
 					icon='sort'
@@ -64,7 +56,7 @@ export function ResultsToolbar({ params, search, onChangeParams }: Props) {
 							}
 						/>
 					))}
-				{search.inferredFilters.map(({ key, label }) => (
+				{inferredFilters.map(({ key, label }) => (
 					<RemovableChip
 						key={key}
 						label={label}
@@ -76,11 +68,6 @@ export function ResultsToolbar({ params, search, onChangeParams }: Props) {
 				<ActiveFilterChips
 					activeFilters={activeFilters.filter(({ removal }) => !('sort' in removal))}
 				/>
-				{search.status === 'ready' && (
-					<AppText variant='caption' color='textSecondary' aria-live='polite' style={styles.count}>
-						{formatMatchCount(search)}
-					</AppText>
-				)}
 			</ChipScroller>
 			<OptionMenu
 				isVisible={isSortMenuVisible}
@@ -93,8 +80,3 @@ export function ResultsToolbar({ params, search, onChangeParams }: Props) {
 		</View>
 	)
 }
-
-const styles = StyleSheet.create({
-	toolbar: { paddingBottom: 2 },
-	count: { marginLeft: 'auto' }
-})

@@ -92,7 +92,9 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 		matchCount: totalCount === null ? results.length : totalCount - hiddenCount,
 		/** True while `matchCount` is only a lower bound, as in Exact mode before the last page. */
 		hasUncountedMatches: totalCount === null && hasNextPage,
-		titleMatches: firstPage?.titleMatches.filter(isTitleVisible) ?? [],
+		// A mood or a vibe that equals the name of a title is not a request for that title.
+		titleMatches:
+			query.kind === 'text' ? (firstPage?.titleMatches.filter(isTitleVisible) ?? []) : [],
 		inferredFilters: firstPage?.inferredFilters ?? [],
 		/** Changes when the list starts over and must scroll to its top. */
 		listKey: JSON.stringify([parameters, firstPage?.catalogVersion]),

@@ -21,7 +21,7 @@ export function QuickPicksEntry({ onRepeat }: { onRepeat: (picks: QuickPick[]) =
 	const navigation = useNavigation()
 	const isOnline = useAppSelector(selectIsOnline)
 	const lastPicks = useAppSelector(selectLastQuickPicks)
-	const columnCount = useColumnCount(116, 5)
+	const columnCount = useColumnCount(108, 5)
 	const hasLastPicks = lastPicks.length > 0
 	const lastPickLabels = joinFacts(lastPicks.map(pick => formatTag(pick.value)))
 

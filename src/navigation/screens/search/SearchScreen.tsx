@@ -24,6 +24,7 @@ import { selectFilters } from '@/store/filters/filters.slice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { searchModeChanged, selectSearchMode } from '@/store/search/search.slice'
 import type { SearchQuery } from '@/store/search/searchQuery'
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
 
 import { QueryHistory } from './QueryHistory'
 import { QuickPicksEntry } from './QuickPicksEntry'
@@ -67,10 +68,14 @@ export function SearchScreen({ navigation }: SearchScreenProps<'Search'>) {
 				keyboardDismissMode='on-drag'
 				keyboardShouldPersistTaps='handled'>
 				<View style={styles.header}>
-					<AppText color='accent' style={styles.wordmark}>
+					<AppText color='accent' allowFontScaling={false} style={styles.wordmark}>
 						Logline
 					</AppText>
-					<AppText variant='display' role='heading' style={styles.headline}>
+					<AppText
+						variant='display'
+						role='heading'
+						maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+						style={styles.headline}>
 						{HEADLINES[mode]}
 					</AppText>
 					<SegmentedControl
