@@ -1,0 +1,4 @@
+// `npx react-native-asset` links these files into android/ and ios/.
+module.exports = {
+	assets: ['./src/assets/fonts']
+}
