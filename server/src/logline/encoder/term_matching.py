@@ -1,0 +1,71 @@
+"""Soft term matching: BM25 in which a similar term counts as a fraction of an occurrence.
+
+A document's vector averages all its terms, so one term can outweigh the rest of a query. This
+score saturates per query term, and so rewards a document that has evidence for each of them.
+"""
+
+from collections.abc import Sequence
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy.sparse import csr_array
+
+from logline.encoder.model import TERM_FREQUENCY_EXPONENT, Encoder
+
+# BM25's k1 and b. The reference length is a constant, so that scores do not depend on the catalog.
+SATURATION = 0.15
+LENGTH_NORMALIZATION = 0.7
+REFERENCE_TERM_COUNT = 300
+
+MIN_SIMILARITY = 0.2
+MAX_QUERY_TERM_COUNT = 48
+
+
+def encode_term_frequencies(encoder: Encoder, texts: Sequence[str]) -> csr_array:
+    """Return length-normalized term frequencies: one row per text, one column per term.
+
+    `texts` must not be empty.
+    """
+    term_ids, counts = zip(*map(encoder.vocabulary.count_terms, texts), strict=True)
+    frequencies = np.concatenate([_normalize_counts(text_counts) for text_counts in counts])
+    row_offsets = np.cumsum([0, *map(len, term_ids)], dtype=np.int32)
+    return csr_array(
+        (frequencies, np.concatenate(term_ids), row_offsets),
+        shape=(len(texts), len(encoder.vocabulary)),
+    )
+
+
+def score_term_matches(
+    encoder: Encoder, query: str, term_frequencies: csr_array
+) -> NDArray[np.float32]:
+    """Return, per row of `term_frequencies`, the weighted share of `query` that it matches."""
+    term_ids, counts = encoder.vocabulary.count_terms(query)
+    weights = encoder.query_weights[term_ids] * counts**TERM_FREQUENCY_EXPONENT
+    heaviest = np.argsort(weights)[-MAX_QUERY_TERM_COUNT:]
+    term_ids, weights = term_ids[heaviest], weights[heaviest]
+
+    soft_frequencies = (term_frequencies @ _build_match_matrix(encoder, term_ids)).toarray()
+    saturated = soft_frequencies / (soft_frequencies + SATURATION)
+    return np.asarray(saturated @ (weights / weights.sum()), dtype=np.float32)
+
+
+def _normalize_counts(counts: NDArray[np.float32]) -> NDArray[np.float32]:
+    relative_length = float(counts.sum()) / REFERENCE_TERM_COUNT
+    length_factor = 1 - LENGTH_NORMALIZATION + LENGTH_NORMALIZATION * relative_length
+    return np.divide(np.sqrt(counts), length_factor, dtype=np.float32)
+
+
+def _build_match_matrix(encoder: Encoder, query_term_ids: NDArray[np.int32]) -> csr_array:
+    """Return the fraction of an occurrence that each term (row) gives each query term (column)."""
+    neighbor_ids = encoder.neighbor_ids[query_term_ids]
+    similarities = np.einsum(
+        "qnd,qd->qn",
+        encoder.get_term_vectors(neighbor_ids),
+        encoder.get_term_vectors(query_term_ids),
+    )
+    fractions = ((similarities - MIN_SIMILARITY) / (1 - MIN_SIMILARITY)).clip(min=0) ** 2
+    columns = np.indices(neighbor_ids.shape, dtype=np.int32)[0]
+    return csr_array(
+        (fractions.ravel(), (neighbor_ids.ravel(), columns.ravel())),
+        shape=(len(encoder.vocabulary), len(query_term_ids)),
+    )

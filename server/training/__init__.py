@@ -1,0 +1,1 @@
+"""Training of the encoder's weights: `python -m training --help`."""
