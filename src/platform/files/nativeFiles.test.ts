@@ -1,9 +1,9 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker'
-import { Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
 import Share from 'react-native-share'
 
 import { createNativeFiles } from './nativeFiles'
+import { DOWNLOAD_TIMEOUT_MS } from './nativePosterFiles'
 
 const mockFiles = new Map()
 const mockDirectories = new Set()
@@ -20,12 +20,18 @@ jest.mock('react-native-blob-util', () => {
 	const listPaths = root =>
 		[...mockFiles.keys(), ...mockDirectories].filter(path => path.startsWith(root))
 	return {
-		ios: { excludeFromBackupKey: jest.fn() },
 		config: jest.fn(({ path }) => ({
-			fetch: async (...parameters) => {
+			fetch: (...parameters) => {
 				mockFiles.set(path, 'body')
-				const info = await mockFetch(...parameters)
-				return { info: () => info }
+				let cancel
+				const request = new Promise((resolve, reject) => {
+					cancel = () => reject(new Error('canceled'))
+					Promise.resolve(mockFetch(...parameters)).then(
+						info => resolve({ info: () => info }),
+						reject
+					)
+				})
+				return Object.assign(request, { cancel })
 			}
 		})),
 		fs: {
@@ -65,6 +71,8 @@ beforeEach(() => {
 	mockFetch.mockResolvedValue({ status: 200, headers: { 'Content-Type': 'image/webp' } })
 })
 
+afterEach(() => jest.useRealTimers())
+
 describe('posters', () => {
 	test('are requested from the own server without redirects or HTTP caching', async () => {
 		await files.downloadPoster('/posters/a.webp', 'a.webp')
@@ -82,11 +90,14 @@ describe('posters', () => {
 		expect(await files.listPosters()).toEqual([poster])
 	})
 
-	test('are excluded from backups through the iOS API on iOS only', async () => {
-		await files.listPosters()
+	test('are cancelled when the response stalls', async () => {
+		jest.useFakeTimers()
+		mockFetch.mockReturnValue(new Promise(() => {}))
 
-		const expectedCalls = Platform.OS === 'ios' ? [['/documents/posters']] : []
-		expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(expectedCalls)
+		const result = files.downloadPoster('/posters/a.webp', 'a.webp').catch(error => error.message)
+		await jest.advanceTimersByTimeAsync(DOWNLOAD_TIMEOUT_MS)
+
+		expect(await result).toBe('canceled')
 	})
 
 	test.each([

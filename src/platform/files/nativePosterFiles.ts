@@ -1,15 +1,15 @@
-import { Platform } from 'react-native'
 import BlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util'
 
 import { ensureDirectory, removePath } from './directories'
 import type { PosterFile } from './files'
 
-const DOWNLOAD_TIMEOUT_MS = 15_000
+export const DOWNLOAD_TIMEOUT_MS = 30_000
 
 // Keeps a second copy out of the system's HTTP cache, which "Delete all my data" cannot clear.
 const REQUEST_HEADERS = { 'Cache-Control': 'no-store' }
 
 // The system may purge the cache directory, and posters of saved titles must stay available offline.
+// AppDelegate.swift excludes the document directory from backups.
 const getPosterDirectory = (): string => `${BlobUtil.fs.dirs.DocumentDir}/posters`
 const getDownloadDirectory = (): string => `${BlobUtil.fs.dirs.CacheDir}/poster-downloads`
 
@@ -23,18 +23,13 @@ function toPosterFile({ filename, size, lastModified }: ReactNativeBlobUtilStat)
 	}
 }
 
-async function ensurePosterDirectory(): Promise<void> {
-	await ensureDirectory(getPosterDirectory())
-	if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(getPosterDirectory())
-}
-
 function isImageResponse(status: number, headers: Record<string, string>): boolean {
 	const contentType = Object.entries(headers).find(([name]) => /^content-type$/i.test(name))?.[1]
 	return status === 200 && contentType !== undefined && contentType.startsWith('image/')
 }
 
 export async function listPosters(): Promise<PosterFile[]> {
-	await ensurePosterDirectory()
+	await ensureDirectory(getPosterDirectory())
 	return (await BlobUtil.fs.lstat(getPosterDirectory())).map(toPosterFile)
 }
 
@@ -43,19 +38,22 @@ export async function downloadPoster(url: string, name: string): Promise<PosterF
 	const stagingPath = `${getDownloadDirectory()}/${name}`
 	const posterPath = `${getPosterDirectory()}/${name}`
 	await ensureDirectory(getDownloadDirectory())
+	const request = BlobUtil.config({ path: stagingPath, followRedirect: false }).fetch(
+		'GET',
+		url,
+		REQUEST_HEADERS
+	)
+	// On Android, blob-util's `timeout` option does not cover reading a response into a file.
+	const timer = setTimeout(() => request.cancel(), DOWNLOAD_TIMEOUT_MS)
 	try {
-		const response = await BlobUtil.config({
-			path: stagingPath,
-			followRedirect: false,
-			timeout: DOWNLOAD_TIMEOUT_MS
-		}).fetch('GET', url, REQUEST_HEADERS)
-		const { status, headers } = response.info()
+		const { status, headers } = (await request).info()
 		if (!isImageResponse(status, headers as Record<string, string>)) {
 			throw new Error(`Poster response is not an image (status ${status})`)
 		}
-		await ensurePosterDirectory()
+		await ensureDirectory(getPosterDirectory())
 		await BlobUtil.fs.mv(stagingPath, posterPath)
 	} finally {
+		clearTimeout(timer)
 		await removePath(stagingPath)
 	}
 	return toPosterFile(await BlobUtil.fs.stat(posterPath))

@@ -12,6 +12,12 @@ const NAME_TOP = 206
 const YEAR_TOP = 276
 const YEAR_FONT_SIZE = 11
 
+/**
+ * In ems, above every typeface's ascent plus descent. iOS and Android clip glyphs to a smaller line
+ * box, so the tighter leading comes from negative margins.
+ */
+const LINE_BOX_HEIGHT = 1.4
+
 interface PosterArtProps {
 	title: Title
 	width: number
@@ -25,6 +31,14 @@ export const PosterArt = memo(function PosterArt({ title, width }: PosterArtProp
 	const name = layOutName(title.name, typeface)
 	const scale = width / CANVAS_WIDTH
 	const fontSize = name.fontSize * scale
+	const nameStyle = {
+		color: palette.light,
+		fontFamily: typeface.fontFamily,
+		fontSize,
+		letterSpacing: typeface.letterSpacing * fontSize,
+		lineHeight: LINE_BOX_HEIGHT * fontSize,
+		marginVertical: ((typeface.lineHeight - LINE_BOX_HEIGHT) * fontSize) / 2
+	}
 
 	return (
 		<>
@@ -53,21 +67,11 @@ export const PosterArt = memo(function PosterArt({ title, width }: PosterArtProp
 				/>
 			</Svg>
 			<View style={[styles.line, { top: NAME_TOP * scale, height: NAME_BOX.height * scale }]}>
-				<Text
-					allowFontScaling={false}
-					testID='poster-name'
-					style={[
-						styles.text,
-						{
-							color: palette.light,
-							fontFamily: typeface.fontFamily,
-							fontSize,
-							letterSpacing: typeface.letterSpacing * fontSize,
-							lineHeight: typeface.lineHeight * fontSize
-						}
-					]}>
-					{name.lines.join('\n')}
-				</Text>
+				{name.lines.map((line, index) => (
+					<Text key={index} allowFontScaling={false} style={[styles.text, nameStyle]}>
+						{line}
+					</Text>
+				))}
 			</View>
 			<View style={[styles.line, { top: YEAR_TOP * scale }]}>
 				<Text

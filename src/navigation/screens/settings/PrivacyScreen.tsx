@@ -30,7 +30,7 @@ const SECTIONS: InfoSection[] = [
 		icon: 'deleteForever',
 		heading: 'Keeping and deleting',
 		paragraphs: [
-			'Export lists makes an unencrypted file, notes included, that goes only where you send it. On an iPhone or iPad, your own device backups can also include your Logline data.',
+			'Export lists makes an unencrypted file, notes included, that goes only where you send it. Device backups leave out your Logline data, so export it before you change phones.',
 			'Delete all my data, or uninstalling Logline, erases everything from this device.'
 		]
 	}
