@@ -20,16 +20,16 @@ def choose_icon_names(title_ids: Sequence[str], vectors: Matrix) -> list[str | N
 
     A hash of the id picks among the closest subjects, so that similar titles differ.
     """
-    icon_names: list[str | None] = []
-    for title_id, similarities in zip(title_ids, vectors @ _encode_subjects().T, strict=True):
-        closest = np.argsort(-similarities)[:MAX_CANDIDATE_COUNT]
-        threshold = MIN_SHARE_OF_BEST_SIMILARITY * similarities[closest[0]]
-        candidates = closest[similarities[closest] > threshold]
-        id_hash = zlib.crc32(title_id.encode())
-        icon_names.append(
-            ICON_NAMES[candidates[id_hash % len(candidates)]] if len(candidates) else None
+    similarities = vectors @ _encode_subjects().T
+    rankings = np.argsort(-similarities, axis=1)[:, :MAX_CANDIDATE_COUNT]
+    closest = np.take_along_axis(similarities, rankings, axis=1)
+    candidate_counts = (closest > MIN_SHARE_OF_BEST_SIMILARITY * closest[:, :1]).sum(axis=1)
+    return [
+        ICON_NAMES[ranking[zlib.crc32(title_id.encode()) % count]] if count else None
+        for title_id, ranking, count in zip(
+            title_ids, rankings.tolist(), candidate_counts.tolist(), strict=True
         )
-    return icon_names
+    ]
 
 
 @cache

@@ -17,12 +17,10 @@ from logline.catalog.tagging.evidence import (
     get_label_columns,
 )
 from logline.catalog.tagging.mood_rules import MATURE_CERTIFICATIONS
+from logline.catalog.tagging.show_genres import INFERRED_GENRES
 from logline.encoder import load_encoder
 from logline.taxonomy import Genre, Mood, Tag, Vibe
 from logline.titles.schemas import IndexedTitle
-
-# The genres that the common sources of show data do not have.
-INFERRED_GENRES = (Genre.HORROR, Genre.THRILLER, Genre.ROMANCE)
 
 # These bring the encoder's outputs to the scale of the other features.
 VECTOR_SCALE = 1.4
@@ -89,7 +87,7 @@ def _create_features(
     input_genres = [genre for genre in Genre if genre not in labels]
     general = [
         VECTOR_SCALE * evidence.vectors,
-        _create_indicators([title.genres for title in titles], input_genres),
+        _create_indicators([_get_source_genres(title) for title in titles], input_genres),
         np.array([_get_facts(title) for title in titles], dtype=np.float32),
     ]
 
@@ -114,6 +112,11 @@ def _create_features(
 def _create_indicators(assigned_labels: Sequence[list[str]], labels: Sequence[Tag]) -> Matrix:
     rows = [[label in assigned for label in labels] for assigned in assigned_labels]
     return np.array(rows, dtype=np.float32)
+
+
+def _get_source_genres(title: IndexedTitle) -> list[str]:
+    """Omit the genres that may have been inferred, so that one error does not cause more."""
+    return [genre for genre in title.genres if title.kind != "tv" or genre not in INFERRED_GENRES]
 
 
 def _get_facts(title: IndexedTitle) -> list[bool]:

@@ -39,7 +39,7 @@ EXCLUDED_GENRES: dict[str, set[Genre]] = {
 }
 
 
-def get_min_probability(mood: str) -> float:
+def get_mood_threshold(mood: str) -> float:
     return MIN_PROBABILITIES.get(mood, DEFAULT_MIN_PROBABILITY)
 
 

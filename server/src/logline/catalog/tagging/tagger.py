@@ -3,21 +3,21 @@
 from collections.abc import Sequence
 
 import numpy as np
+from numpy.typing import ArrayLike
 
 from logline.catalog.tagging.classifier import Matrix
 from logline.catalog.tagging.evidence import Evidence, collect_evidence
 from logline.catalog.tagging.icons import choose_icon_names
 from logline.catalog.tagging.model import load_label_models
-from logline.catalog.tagging.mood_rules import get_min_probability, is_mood_plausible
+from logline.catalog.tagging.mood_rules import get_mood_threshold, is_mood_plausible
+from logline.catalog.tagging.show_genres import get_genre_thresholds, needs_genres
 from logline.taxonomy import Tag
 from logline.titles.schemas import IndexedTitle
 
 MAX_MOOD_COUNT = 3
 MAX_VIBE_COUNT = 5
-MIN_GENRE_PROBABILITY = 0.35
 MIN_VIBE_PROBABILITY = 0.72
-# A title without such a vibe gets its best one at a lower probability.
-MIN_FIRST_VIBE_PROBABILITY = 0.6
+MIN_BEST_VIBE_PROBABILITY = 0.6
 
 
 def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
@@ -28,7 +28,7 @@ def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
     copies = {row: titles[row].model_copy() for row in rows}
     incomplete_titles = list(copies.values())
     evidence = collect_evidence(incomplete_titles)
-    # Genres come first, because they are an input to the moods and vibes.
+    # Genres come first, because some moods require or exclude them.
     _add_show_genres(incomplete_titles, evidence)
     _add_moods(incomplete_titles, evidence)
     _add_vibes(incomplete_titles, evidence)
@@ -43,31 +43,30 @@ def _is_fully_labelled(title: IndexedTitle) -> bool:
 def _add_show_genres(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
     model = load_label_models().genres
     probabilities = model.predict_probabilities(titles, evidence)
-    for title, row in zip(titles, probabilities, strict=True):
-        if title.kind == "tv" and not title.moods and not title.vibes:
-            genres = _select_labels(model.labels, row, MIN_GENRE_PROBABILITY)
+    selections = _select_labels(model.labels, probabilities, get_genre_thresholds(evidence))
+    for title, genres in zip(titles, selections, strict=True):
+        if needs_genres(title):
             title.genres = list(dict.fromkeys([*title.genres, *genres]))
 
 
 def _add_moods(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
     model = load_label_models().moods
-    min_probabilities = [get_min_probability(mood) for mood in model.labels]
     probabilities = model.predict_probabilities(titles, evidence)
-    for title, row in zip(titles, probabilities, strict=True):
-        moods = _select_labels(model.labels, row, min_probabilities)
-        moods = [mood for mood in moods if is_mood_plausible(mood, title)]
-        title.moods = title.moods or moods[:MAX_MOOD_COUNT]
+    thresholds = [get_mood_threshold(mood) for mood in model.labels]
+    selections = _select_labels(model.labels, probabilities, thresholds)
+    for title, moods in zip(titles, selections, strict=True):
+        plausible_moods = [mood for mood in moods if is_mood_plausible(mood, title)]
+        title.moods = title.moods or plausible_moods[:MAX_MOOD_COUNT]
 
 
 def _add_vibes(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
     model = load_label_models().vibes
     probabilities = model.predict_probabilities(titles, evidence)
-    for title, row in zip(titles, probabilities, strict=True):
-        title.vibes = (
-            title.vibes
-            or _select_labels(model.labels, row, MIN_VIBE_PROBABILITY)[:MAX_VIBE_COUNT]
-            or _select_labels(model.labels, row, MIN_FIRST_VIBE_PROBABILITY)[:1]
-        )
+    is_best = probabilities == probabilities.max(axis=1, keepdims=True)
+    thresholds = np.where(is_best, MIN_BEST_VIBE_PROBABILITY, MIN_VIBE_PROBABILITY)
+    selections = _select_labels(model.labels, probabilities, thresholds)
+    for title, vibes in zip(titles, selections, strict=True):
+        title.vibes = title.vibes or vibes[:MAX_VIBE_COUNT]
 
 
 def _add_icons(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
@@ -77,8 +76,12 @@ def _add_icons(titles: Sequence[IndexedTitle], evidence: Evidence) -> None:
 
 
 def _select_labels(
-    labels: Sequence[Tag], probabilities: Matrix, minimum: float | list[float]
-) -> list[str]:
-    """Return the labels whose probability reaches `minimum`, most probable first."""
-    columns = np.flatnonzero(probabilities >= minimum).tolist()
-    return [labels[column].value for column in sorted(columns, key=lambda c: -probabilities[c])]
+    labels: Sequence[Tag], probabilities: Matrix, thresholds: ArrayLike
+) -> list[list[str]]:
+    """Return each row's labels whose probability reaches its threshold, most probable first."""
+    rows, columns = np.nonzero(np.greater_equal(probabilities, thresholds))
+    order = np.argsort(-probabilities[rows, columns], kind="stable")
+    selections: list[list[str]] = [[] for _ in probabilities]
+    for row, column in zip(rows[order].tolist(), columns[order].tolist(), strict=True):
+        selections[row].append(labels[column].value)
+    return selections
