@@ -4,12 +4,11 @@ from pathlib import Path
 from typing import Protocol
 
 from logline.index.columns import TitleColumnsBuilder
-from logline.index.documents import get_story_text
 from logline.index.keywords import KeywordIndexBuilder
 from logline.index.manifest import write_manifest
 from logline.index.names import NameIndexBuilder
 from logline.index.people import PeopleIndexBuilder
-from logline.index.vectors import VectorIndexBuilder
+from logline.index.stories import StoryIndexBuilder
 from logline.titles.schemas import IndexedTitle
 
 BATCH_SIZE = 2000
@@ -25,7 +24,7 @@ def build_index(titles: Iterable[IndexedTitle], directory: Path) -> None:
     """Write the index of `titles`, which must be at least one and in ascending id order."""
     builders: list[IndexBuilder] = [
         TitleColumnsBuilder(),
-        VectorIndexBuilder("stories", get_story_text),
+        StoryIndexBuilder(),
         KeywordIndexBuilder(),
         NameIndexBuilder(),
         PeopleIndexBuilder(),

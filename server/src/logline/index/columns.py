@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, fields
+from functools import cached_property
 from pathlib import Path
 from typing import Any, Self
 
@@ -15,6 +16,8 @@ from logline.titles.schemas import IndexedTitle
 
 LABELS: tuple[str, ...] = (*Genre, *Mood, *Vibe, *Certification)
 LABEL_INDICES: dict[str, int] = {label: index for index, label in enumerate(LABELS)}
+# By position in the title's list; later positions get the last value.
+LABEL_STRENGTHS = (100, 85, 75, 70)
 
 # Shows get far fewer votes than movies, so each kind's votes are scaled until its best-known
 # titles average the same count.
@@ -40,19 +43,28 @@ class TitleColumns:
     vote_priors: Floats
     # Rating from about -1 to 1, near 0 for an average title or one with few votes.
     rating_priors: Floats
-    # Shape (label, row): whether the title has that genre, mood, vibe or certification.
-    labels: Mask
+    # Shape (label, row): 0 if the title lacks that genre, mood, vibe or certification, and
+    # otherwise higher the earlier the title lists it.
+    label_strengths: NDArray[np.uint8]
 
     @classmethod
     def load(cls, directory: Path) -> Self:
         return cls(**{item.name: map_array(directory / f"{item.name}.npy") for item in fields(cls)})
 
+    @cached_property
+    def genre_counts(self) -> Floats:
+        return np.asarray(sum(map(self.get_label_mask, Genre)), dtype=np.float32)
+
     def __len__(self) -> int:
         return len(self.ids)
 
     def get_label_mask(self, label: str) -> Mask:
-        mask: Mask = self.labels[LABEL_INDICES[label]]
-        return mask
+        return np.asarray(self.label_strengths[LABEL_INDICES[label]] > 0)
+
+    def get_label_scores(self, label: str) -> Floats:
+        """Return each row's strength of `label`, from 0 to 1."""
+        strengths = self.label_strengths[LABEL_INDICES[label]]
+        return np.asarray(strengths * np.float32(1 / LABEL_STRENGTHS[0]))
 
     def get_title_id(self, row: int) -> str:
         return str(self.ids[row].decode())
@@ -77,7 +89,7 @@ class TitleColumnsBuilder:
             "ratings": np.array([title.rating for title in titles], dtype=np.float32),
             "popularities": np.array([title.popularity for title in titles], dtype=np.float32),
             "vote_counts": np.array([title.vote_count or 0 for title in titles], dtype=np.float32),
-            "labels": build_label_matrix(titles),
+            "label_strengths": build_label_matrix(titles),
         }
         for name, values in batch.items():
             self._batches[name].append(values)
@@ -91,13 +103,14 @@ class TitleColumnsBuilder:
             np.save(directory / f"{name}.npy", values)
 
 
-def build_label_matrix(titles: Sequence[IndexedTitle]) -> Mask:
-    matrix = np.zeros((len(LABELS), len(titles)), dtype=np.bool_)
-    for column, title in enumerate(titles):
+def build_label_matrix(titles: Sequence[IndexedTitle]) -> NDArray[np.uint8]:
+    matrix = np.zeros((len(LABELS), len(titles)), dtype=np.uint8)
+    for row, title in enumerate(titles):
         certification = title.certification or Certification.UNRATED
-        for label in (*title.genres, *title.moods, *title.vibes, certification):
-            if label in LABEL_INDICES:
-                matrix[LABEL_INDICES[label], column] = True
+        for labels in (title.genres, title.moods, title.vibes, [certification]):
+            for position, label in enumerate(labels):
+                strength = LABEL_STRENGTHS[min(position, len(LABEL_STRENGTHS) - 1)]
+                matrix[LABEL_INDICES[label], row] = strength
     return matrix
 
 

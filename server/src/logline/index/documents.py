@@ -1,14 +1,17 @@
-"""The texts that represent a title in the indexes."""
+"""The texts that represent a title. Names are left out: "Cozy Fireplace" says nothing of a mood."""
 
 from logline.titles.schemas import IndexedTitle
 
 
 def get_story_text(title: IndexedTitle) -> str:
-    """What happens in the title."""
-    return ". ".join([title.synopsis, title.plot, *title.keywords, *title.genres, *title.vibes])
+    """What the title is about."""
+    return ". ".join(
+        [*title.genres, *title.vibes, *title.keywords, title.synopsis, title.plot, title.tagline]
+    )
 
 
 def get_keyword_text(title: IndexedTitle) -> str:
-    """Everything that a query may quote literally."""
-    credits = [f"{credit.person} {credit.character or ''}" for credit in title.cast]
-    return ". ".join([get_story_text(title), title.tagline, *credits])
+    """What a query may quote literally."""
+    characters = [credit.character for credit in title.cast if credit.character]
+    people = [credit.person for credit in title.cast]
+    return ". ".join([get_story_text(title), *characters, *people])

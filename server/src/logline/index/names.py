@@ -23,6 +23,8 @@ from logline.index.tokens import TokenIndexBuilder, TokenSetIndex
 from logline.titles.schemas import IndexedTitle
 
 NAMES_DIRECTORY = "names"
+# A containment of 1, less the rounding error.
+FULL_CONTAINMENT = 0.999
 
 Strings = NDArray[np.object_]
 

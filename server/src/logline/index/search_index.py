@@ -7,8 +7,8 @@ from logline.index.keywords import KEYWORDS_DIRECTORY
 from logline.index.manifest import verify_manifest
 from logline.index.names import NAMES_DIRECTORY, NameIndex
 from logline.index.people import PEOPLE_DIRECTORY
+from logline.index.stories import STORIES_DIRECTORY, StoryIndex
 from logline.index.tokens import TokenIndex
-from logline.index.vectors import VectorIndex
 
 
 @dataclass(frozen=True)
@@ -16,7 +16,7 @@ class SearchIndex:
     """All indexes of one catalog version. Read-only, so threads share it."""
 
     columns: TitleColumns
-    stories: VectorIndex
+    stories: StoryIndex
     keywords: TokenIndex
     names: NameIndex
     people: TokenIndex
@@ -27,7 +27,7 @@ class SearchIndex:
         verify_manifest(directory)
         return cls(
             columns=TitleColumns.load(directory),
-            stories=VectorIndex.load(directory, "stories"),
+            stories=StoryIndex.load(directory / STORIES_DIRECTORY),
             keywords=TokenIndex.load(directory / KEYWORDS_DIRECTORY),
             names=NameIndex.load(directory / NAMES_DIRECTORY),
             people=TokenIndex.load(directory / PEOPLE_DIRECTORY),

@@ -9,6 +9,7 @@ from typing import Self
 
 import bm25s
 import numpy as np
+from numpy.typing import NDArray
 
 from logline.index.arrays import Floats
 
@@ -25,17 +26,22 @@ class TokenIndex:
             bm25.scores[name] = np.asarray(bm25.scores[name])
         return cls(bm25)
 
+    def __len__(self) -> int:
+        return int(self.bm25.scores["num_docs"])
+
     def __contains__(self, token: str) -> bool:
         return token in self.bm25.vocab_dict
 
     def get_rarities(self, tokens: Sequence[str]) -> Floats:
         """Return each token's inverse document frequency, as BM25 defines it."""
-        offsets, document_count = self.bm25.scores["indptr"], self.bm25.scores["num_docs"]
-        token_ids = map(self.bm25.vocab_dict.get, tokens)
-        counts = np.array(
-            [offsets[id_ + 1] - offsets[id_] if id_ else 0 for id_ in token_ids], dtype=np.float32
-        )
-        return np.asarray(np.log1p((document_count - counts + 0.5) / (counts + 0.5)))
+        counts = np.array([len(self.find_documents(token)) for token in tokens], dtype=np.float32)
+        return np.asarray(np.log1p((len(self) - counts + 0.5) / (counts + 0.5)))
+
+    def find_documents(self, token: str) -> NDArray[np.int32]:
+        """Return the documents that contain `token`, in ascending order."""
+        offsets, token_id = self.bm25.scores["indptr"], self.bm25.vocab_dict.get(token)
+        start, end = offsets[token_id : token_id + 2] if token_id else (0, 0)
+        return np.asarray(self.bm25.scores["indices"][start:end])
 
     def score_documents(self, tokens: Iterable[str]) -> Floats:
         """Return every document's score for the distinct `tokens`; unknown ones add nothing."""
@@ -50,7 +56,7 @@ class TokenSetIndex(TokenIndex):
     def max_scores(self) -> Floats:
         """Each document's score against itself."""
         scores = self.bm25.scores
-        totals = np.bincount(scores["indices"], scores["data"], minlength=scores["num_docs"])
+        totals = np.bincount(scores["indices"], scores["data"], minlength=len(self))
         return totals.astype(np.float32)
 
     def score_overlap(self, tokens: Sequence[str]) -> tuple[Floats, float]:

@@ -1,6 +1,5 @@
 """Unit vectors per row: exact scores for given rows, and FAISS to select the nearest rows."""
 
-from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Self
@@ -8,10 +7,10 @@ from typing import Self
 import faiss
 import numpy as np
 
-from logline.encoder import load_encoder
 from logline.index.arrays import Floats, Mask, Rows, find_top_indices, map_array
-from logline.titles.schemas import IndexedTitle
 
+VECTORS_FILE = "vectors.npy"
+FAISS_FILE = "vectors.faiss"
 # Below this size an exact scan takes about as long as FAISS.
 MIN_QUANTIZED_ROW_COUNT = 5000
 TRAINING_SAMPLE_SIZE = 20_000
@@ -25,10 +24,13 @@ class VectorIndex:
     quantized_index: faiss.Index | None
 
     @classmethod
-    def load(cls, directory: Path, name: str) -> Self:
-        vectors = map_array(directory / f"{name}.npy")
-        faiss_path = directory / f"{name}.faiss"
+    def load(cls, directory: Path) -> Self:
+        vectors = map_array(directory / VECTORS_FILE)
+        faiss_path = directory / FAISS_FILE
         return cls(vectors, faiss.read_index(str(faiss_path)) if faiss_path.exists() else None)
+
+    def get_vector(self, row: int) -> Floats:
+        return np.asarray(self.vectors[row])
 
     def score_rows(self, query_vector: Floats, rows: Rows) -> Floats:
         """Return the exact cosine similarity of each of `rows`."""
@@ -52,22 +54,10 @@ class VectorIndex:
         return nearest_rows
 
 
-class VectorIndexBuilder:
-    def __init__(self, name: str, get_text: Callable[[IndexedTitle], str]) -> None:
-        self._name = name
-        self._get_text = get_text
-        self._batches: list[Floats] = []
-
-    def add_titles(self, titles: Sequence[IndexedTitle]) -> None:
-        texts = [self._get_text(title) for title in titles]
-        self._batches.append(load_encoder().encode_documents(texts))
-
-    def write(self, directory: Path) -> None:
-        vectors = np.concatenate(self._batches)
-        self._batches.clear()
-        np.save(directory / f"{self._name}.npy", vectors)
-        if len(vectors) >= MIN_QUANTIZED_ROW_COUNT:
-            faiss.write_index(quantize_vectors(vectors), str(directory / f"{self._name}.faiss"))
+def write_vector_index(vectors: Floats, directory: Path) -> None:
+    np.save(directory / VECTORS_FILE, vectors)
+    if len(vectors) >= MIN_QUANTIZED_ROW_COUNT:
+        faiss.write_index(quantize_vectors(vectors), str(directory / FAISS_FILE))
 
 
 def quantize_vectors(vectors: Floats) -> faiss.Index:

@@ -3,6 +3,7 @@
 import numpy as np
 
 from logline.index.arrays import Floats, Mask, Rows, find_top_indices
+from logline.index.names import FULL_CONTAINMENT
 from logline.index.search_index import SearchIndex
 from logline.search.exact.query import NameQuery
 
@@ -11,7 +12,6 @@ OVERLAPPING_ENTRY_COUNT = 150
 PRIOR_WEIGHT = 0.4
 MIN_SOUND_SIMILARITY = 0.2
 MIN_CONTAINMENT = 0.4
-FULL_CONTAINMENT = 0.999
 
 
 def select_similar_entries(index: SearchIndex, query: NameQuery, mask: Mask) -> Rows:

@@ -2,6 +2,7 @@
 
 from logline.encoder import load_encoder, tokenize
 from logline.index.arrays import Mask
+from logline.index.label_phrases import find_label_phrases
 from logline.index.name_forms import get_letter_key
 from logline.index.search_index import SearchIndex
 from logline.search.exact.candidates import select_similar_entries
@@ -10,10 +11,14 @@ from logline.search.exact.query import parse_name_queries
 
 MAX_TEXT_LENGTH = 100
 MAX_MATCH_COUNT = 3
-MAX_COST = 10.0
-# Correctly spelled words more likely describe a title than misspell its name, if they are few.
-MAX_COST_PER_LETTER_OF_REAL_WORDS = 0.7
 MAX_COST_DIFFERENCE = 2.5
+# The limit on a match's total cost, most of which is the title's obscurity if the name is right.
+MAX_COST = 10.0
+# A genre, mood or vibe alone means a title only if that title is famous.
+MAX_COST_OF_LABEL = 3.0
+# Further limits for a misspelled name. Real words more likely describe a title than misspell one.
+MAX_COST_PER_LETTER = 1.5
+MAX_COST_PER_LETTER_OF_REAL_WORDS = 0.7
 
 
 def find_title_matches(index: SearchIndex, text: str, mask: Mask) -> list[int]:
@@ -21,18 +26,21 @@ def find_title_matches(index: SearchIndex, text: str, mask: Mask) -> list[int]:
     if len(text) > MAX_TEXT_LENGTH:
         return []
 
-    vocabulary = load_encoder().vocabulary
-    has_only_real_words = all(word in vocabulary for word in tokenize(text))
+    words = tokenize(text)
+    is_label = any(phrase.end - phrase.start == len(words) for phrase in find_label_phrases(words))
+    max_cost = MAX_COST_OF_LABEL if is_label else MAX_COST
+    has_only_real_words = all(word in load_encoder().vocabulary for word in words)
+    letter_cost = MAX_COST_PER_LETTER_OF_REAL_WORDS if has_only_real_words else MAX_COST_PER_LETTER
+
     costs_by_row: dict[int, float] = {}
     for query in parse_name_queries(text):
-        key = get_letter_key(query.name)
         entries = select_similar_entries(index, query, mask)
         spelling_costs = compute_misspelling_costs(index.names, query, entries)
         costs = spelling_costs + compute_title_costs(index, query, entries)
-        max_cost = MAX_COST
-        if has_only_real_words:
-            max_cost = min(max_cost, MAX_COST_PER_LETTER_OF_REAL_WORDS * len(key))
-        is_certain = (costs <= max_cost) | ((spelling_costs == 0) & (costs <= MAX_COST))
+        is_plausible = (spelling_costs == 0) | (
+            costs <= letter_cost * len(get_letter_key(query.name))
+        )
+        is_certain = is_plausible & (costs <= max_cost)
         for row, cost in zip(index.names.rows[entries[is_certain]], costs[is_certain], strict=True):
             costs_by_row[int(row)] = min(cost, costs_by_row.get(row, cost))
 

@@ -1,5 +1,6 @@
 import re
 from dataclasses import dataclass
+from typing import Literal
 
 from logline.index.arrays import Floats
 
@@ -13,6 +14,7 @@ HEDGE = re.compile(
 
 @dataclass(frozen=True)
 class Inference:
+    subject: Literal["years", "kind", "people", "exclusion", "similar_title"]
     key: str
     label: str
     # The characters of the query that state it.

@@ -20,42 +20,49 @@ class Interpretation:
     description: str
     inferences: list[Inference]
 
+    @property
+    def seed_row(self) -> int | None:
+        return next((item.seed_row for item in self.inferences if item.seed_row is not None), None)
+
 
 def interpret_request(
     request: MeaningRequest,
     index: SearchIndex,
-    named_row: int | None,
+    named_rows: list[int],
     get_name: Callable[[int], str],
 ) -> Interpretation:
-    """`named_row` is the title that the whole text names, if any; `get_name` maps rows to names."""
+    """`named_rows` are the titles that the whole text names; `get_name` maps rows to names."""
     text = " ".join(request.text.lower().replace("\u2019", "'").split())
     inferences = infer_similar_title(text, index, get_name)
     # "like Scary Movie" states no type.
     other_text = blank_spans(text, (inference.span for inference in inferences))
-    years = infer_years(other_text, index.columns)
-    kinds = infer_kind(other_text, index.columns)
     inferences += [
-        *years,
-        *kinds,
+        *infer_years(other_text, index.columns),
+        *infer_kind(other_text, index.columns),
         *infer_negations(other_text, index.columns),
         *infer_people(other_text, index),
     ]
 
-    if named_row is not None and index.columns.vote_priors[named_row] >= FAMOUS_VOTE_PRIOR:
+    if named_rows and index.columns.vote_priors[named_rows[0]] >= FAMOUS_VOTE_PRIOR:
         # "The Truman Show" and "That '70s Show" are names; what contradicts them was misread.
-        inferences = [inference for inference in inferences if inference.fits[named_row] == 1]
+        inferences = [inference for inference in inferences if inference.fits[named_rows[0]] == 1]
 
-    filters = request.filters
-    ignored_keys = {
-        *request.disabled_inferred_filters,
-        *(f"exclude:{label}" for label in (*filters.genre_include, *filters.moods, *filters.vibes)),
-        *(inference.key for inference in years if filters.year_from or filters.year_to),
-        *(inference.key for inference in kinds if filters.type != "both"),
-    }
     # The words of an ignored inference are blanked too: "not horror" must never find horror.
     description = blank_spans(text, (item.span for item in inferences if item.is_certain))
-    active = {item.key: item for item in inferences if item.key not in ignored_keys}
+    active = {item.key: item for item in inferences if not is_overridden(item, request)}
     return Interpretation(description, list(active.values()))
+
+
+def is_overridden(inference: Inference, request: MeaningRequest) -> bool:
+    """Return whether the user removed the inference or set an explicit filter on its subject."""
+    filters = request.filters
+    included_labels = (*filters.genre_include, *filters.moods, *filters.vibes)
+    return (
+        inference.key in request.disabled_inferred_filters
+        or inference.key in (f"exclude:{label}" for label in included_labels)
+        or (inference.subject == "years" and bool(filters.year_from or filters.year_to))
+        or (inference.subject == "kind" and filters.type != "both")
+    )
 
 
 def blank_spans(text: str, spans: Iterable[tuple[int, int]]) -> str:

@@ -36,4 +36,4 @@ def infer_kind(text: str, columns: TitleColumns) -> list[Inference]:
     # A format such as "sitcom" also describes the title, so it stays in the text.
     span = (start, start if first["format"] else first.end())
     fits = (columns.is_tv == is_tv).astype(np.float32)
-    return [Inference(key, label, span, fits, is_certain=is_request(text))]
+    return [Inference("kind", key, label, span, fits, is_certain=is_request(text))]

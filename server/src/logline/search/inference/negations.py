@@ -33,7 +33,9 @@ def infer_negations(text: str, columns: TitleColumns) -> list[Inference]:
             fits = (~is_excluded).astype(np.float32)
             chip_label = f"Not {label}" if isinstance(label, Mood) else f"No {label}"
             span = (negation.start(), end)
-            inferences.append(Inference(f"exclude:{label}", chip_label, span, fits, True))
+            inferences.append(
+                Inference("exclusion", f"exclude:{label}", chip_label, span, fits, True)
+            )
     return inferences
 
 

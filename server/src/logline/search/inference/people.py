@@ -54,7 +54,7 @@ def infer_person(
     span = (cue.start() if cue else start, end)
     if cue and cue["negation"]:
         fits = (~is_credited).astype(np.float32)
-        return [Inference(f"exclude:{name}", f"No {display_name}", span, fits, True)]
+        return [Inference("exclusion", f"exclude:{name}", f"No {display_name}", span, fits, True)]
     fits = is_credited.astype(np.float32)
     is_certain = is_request(text) and cue is not None
-    return [Inference(f"person:{name}", display_name, span, fits, is_certain)]
+    return [Inference("people", f"person:{name}", display_name, span, fits, is_certain)]

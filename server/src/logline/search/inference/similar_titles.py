@@ -41,5 +41,9 @@ def infer_similar_title(
             fits[rows[0]] = 0
             key = f"like:{index.columns.get_title_id(rows[0])}"
             span = (like.start(), end)
-            return [Inference(key, f"Like {get_name(rows[0])}", span, fits, True, rows[0])]
+            return [
+                Inference(
+                    "similar_title", key, f"Like {get_name(rows[0])}", span, fits, True, rows[0]
+                )
+            ]
     return []

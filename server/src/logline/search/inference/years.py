@@ -63,7 +63,7 @@ def infer_years(text: str, columns: TitleColumns) -> list[Inference]:
     # fmax gives a missing year the fit 0.
     fits = np.minimum(np.fmax(1 - misfits, 0), 1)
     is_certain = is_request(text) and bool(cue or not is_ambiguous)
-    return [Inference(key, label, (cue.start() if cue else start, end), fits, is_certain)]
+    return [Inference("years", key, label, (cue.start() if cue else start, end), fits, is_certain)]
 
 
 def find_adjacent_periods(text: str) -> list[re.Match[str]]:
