@@ -103,6 +103,8 @@ def test_serve_has_no_access_log_and_trusts_only_loopback_proxies(run_cli, monke
         (["migrate"], {"DATABASE_URL": "mysql://localhost/logline"}, "Set DATABASE_URL"),
         (["migrate"], {"DATABASE_URL": "postgresql://localhost:port/logline"}, "Set DATABASE_URL"),
         (["serve"], {"RATE_LIMIT_PER_MINUTE": "many"}, "RATE_LIMIT_PER_MINUTE"),
+        (["migrate"], {"TRUSTED_PROXIES": "*"}, "TRUSTED_PROXIES"),
+        (["migrate"], {"TRUSTED_PROXIES": "10.0.0.1, 0.0.0.0/0"}, "forge X-Forwarded-For"),
         (["catalog", "load"], {}, "Pass a file"),
         (["catalog", "load", "absent.jsonl"], {}, "absent.jsonl does not exist"),
         (["catalog", "load", "--posters", "absent"], {}, "Check --posters"),

@@ -22,15 +22,16 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
-        parse_database_url(database_url),
-        pool_size=POOL_SIZE,
-        max_overflow=0,
-        pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
-    )
+def create_database_engine(database_url: str, **options: object) -> Engine:
+    """Create a pooled engine. `options` go to SQLAlchemy and override the defaults."""
+    defaults = {
+        "pool_size": POOL_SIZE,
+        "max_overflow": 0,
+        "pool_pre_ping": True,
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    }
+    return create_engine(parse_database_url(database_url), **defaults | options)
 
 
 def create_maintenance_engine(database_url: str) -> Engine:

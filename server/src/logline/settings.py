@@ -1,4 +1,5 @@
 from functools import cache
+from ipaddress import ip_network
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -31,6 +32,15 @@ class Settings(BaseSettings):
         # Reading `port` raises ValueError unless it is a number.
         if url.scheme not in POSTGRESQL_SCHEMES or "://" not in value or url.port == 0:
             raise ValueError("database_url must be a postgresql:// URL")
+        return value
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def require_proxy_networks(cls, value: str) -> str:
+        # uvicorn ignores an entry that it cannot parse.
+        for entry in value.split(","):
+            if ip_network(entry.strip()).prefixlen == 0:
+                raise ValueError(f"{entry!r} would let any client forge X-Forwarded-For")
         return value
 
     @property

@@ -66,5 +66,6 @@ def _read_records(
                 summary.skipped_inputs.append(str(row))
             case InvalidRow():
                 raise CatalogError(
-                    f"{row}. Nothing was changed. Correct the row, or pass --skip-invalid."
+                    f"{row}. Nothing was changed. "
+                    "Correct the row or --format, or pass --skip-invalid."
                 )
