@@ -38,7 +38,7 @@ export default defineConfig(
 		}
 	},
 	{
-		files: ['*.config.js', 'dev/jest/**', '**/*.test.*'],
+		files: ['*.config.js', 'dev/*.js', 'dev/jest/**', '**/*.test.*'],
 		languageOptions: { globals: { ...globals.node, ...globals.jest } },
 		rules: { '@typescript-eslint/no-require-imports': 'off' }
 	}

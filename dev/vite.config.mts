@@ -1,6 +1,7 @@
 import path from 'node:path'
 import react from '@vitejs/plugin-react'
 import { defineConfig, normalizePath } from 'vite'
+import { apiPathPattern, serverUrl } from './apiProxy.js'
 import { createBabelPlugin, createSvgPlugin } from './vite/plugins.mts'
 
 const rootDirectory = normalizePath(path.resolve(import.meta.dirname, '..'))
@@ -55,8 +56,6 @@ export default defineConfig(({ mode }) => ({
 	server: {
 		host: '127.0.0.1',
 		strictPort: true,
-		proxy: {
-			'^/(search|titles|posters|health)(/|$)': process.env.SERVER_URL ?? 'http://127.0.0.1:8000'
-		}
+		proxy: { [apiPathPattern]: serverUrl }
 	}
 }))

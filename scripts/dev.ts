@@ -38,7 +38,10 @@ runScript(async () => {
 	const { result } = concurrently(
 		[
 			{ name: 'server', command: `exec "$LOGLINE_CLI" serve --port ${serverPort}` },
-			{ name: 'metro', command: `exec react-native start --no-interactive --port ${metroPort}` },
+			{
+				name: 'metro',
+				command: `exec react-native start --config dev/metro.config.js --no-interactive --port ${metroPort}`
+			},
 			{
 				name: 'preview',
 				command: `exec vite --config dev/vite.config.mts --logLevel warn --port ${previewPort}`

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { NativeModules } from 'react-native'
 import Config from 'react-native-config'
 import { getApiBaseUrl } from './apiBaseUrl'
 
@@ -9,10 +9,29 @@ afterEach(() => {
 	delete Config.API_BASE_URL
 })
 
-test("a debug build defaults to the development machine's server", () => {
-	const expectedHost = Platform.OS === 'android' ? '10.0.2.2' : '127.0.0.1'
+function setScriptUrl(scriptURL) {
+	jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL })
+}
 
-	expect(getApiBaseUrl()).toBe(`http://${expectedHost}:8000`)
+test.each(['http://10.0.2.2:8081', 'http://localhost:8081', 'http://192.168.1.20:8082'])(
+	'a debug build loaded from %s defaults to that origin',
+	origin => {
+		setScriptUrl(`${origin}/index.bundle?platform=ios&dev=true`)
+
+		expect(getApiBaseUrl()).toBe(origin)
+	}
+)
+
+test('a debug build with an embedded bundle requires API_BASE_URL', () => {
+	setScriptUrl('file:///Logline.app/main.jsbundle')
+
+	expect(getApiBaseUrl).toThrow('API_BASE_URL is required')
+})
+
+test('a debug build accepts an http API_BASE_URL', () => {
+	Config.API_BASE_URL = 'http://192.168.1.20:8000'
+
+	expect(getApiBaseUrl()).toBe('http://192.168.1.20:8000')
 })
 
 test('a release build uses API_BASE_URL without its trailing slash', () => {

@@ -1,13 +1,23 @@
-import { Platform } from 'react-native'
+import { TurboModuleRegistry, type TurboModule } from 'react-native'
 import Config from 'react-native-config'
 
-/** The Android emulator reaches its host's loopback interface at 10.0.2.2. */
-const DEVELOPMENT_URL = Platform.OS === 'android' ? 'http://10.0.2.2:8000' : 'http://127.0.0.1:8000'
+interface SourceCodeModule extends TurboModule {
+	getConstants(): { scriptURL: string }
+}
 
-/** Returns the build's `API_BASE_URL`. A debug build defaults to the server of `npm run dev`. */
+/** Every simulator, emulator and device that runs a debug build already has a route to Metro. */
+function getMetroOrigin(): string {
+	const { scriptURL } =
+		TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCode').getConstants()
+	const origin = /^https?:\/\/[^/]+/.exec(scriptURL)?.[0]
+	if (!origin) throw new Error('API_BASE_URL is required when the bundle is not loaded from Metro.')
+	return origin
+}
+
+/** Returns the build's `API_BASE_URL`. A debug build defaults to Metro, which proxies the API. */
 export function getApiBaseUrl(): string {
 	const url = (Config.API_BASE_URL ?? '').replace(/\/+$/, '')
-	if (__DEV__) return url || DEVELOPMENT_URL
+	if (__DEV__) return url || getMetroOrigin()
 	if (!url.startsWith('https://')) {
 		throw new Error(`API_BASE_URL must be an https URL in a release build, but is "${url}".`)
 	}
