@@ -18,8 +18,8 @@ MAX_REASON_COUNT = 3
 MAX_MENTIONED_WORD_COUNT = 2
 # Only the rarest words of a long description are worth quoting.
 MAX_QUOTABLE_WORD_COUNT = 12
-# A word that this share of the titles contains is no evidence.
-MAX_QUOTABLE_WORD_SHARE = 0.08
+# A word is quotable if the encoder weighs it above the median of this many most frequent words.
+FREQUENT_WORD_COUNT = 2000
 MIN_VIBE_SIMILARITY = 0.25
 
 
@@ -70,13 +70,14 @@ class ReasonWriter:
         rows_by_word = {
             word: keywords.find_documents(stem_word(word))
             for word in self._query.description.detail_words
+            if is_telling_word(word)
         }
-        words = sorted(rows_by_word, key=lambda word: len(rows_by_word[word]))
         masks = {}
-        for word in words[:MAX_QUOTABLE_WORD_COUNT]:
-            if len(rows_by_word[word]) <= max(MAX_QUOTABLE_WORD_SHARE * len(keywords), 10):
-                masks[word] = np.zeros(len(keywords), dtype=np.bool_)
-                masks[word][rows_by_word[word]] = True
+        for word in sorted(rows_by_word, key=lambda word: len(rows_by_word[word]))[
+            :MAX_QUOTABLE_WORD_COUNT
+        ]:
+            masks[word] = np.zeros(len(keywords), dtype=np.bool_)
+            masks[word][rows_by_word[word]] = True
         return masks
 
     @cached_property
@@ -87,6 +88,18 @@ class ReasonWriter:
             for vibe, value in zip(Vibe, similarities, strict=True)
             if value >= MIN_VIBE_SIMILARITY
         }
+
+
+def is_telling_word(word: str) -> bool:
+    """Return True for "island" or a name, and False for "wrong" or "guy"."""
+    encoder = load_encoder()
+    weights = encoder.query_weights[encoder.vocabulary.get_term_ids(word)]
+    return bool((weights >= get_median_word_weight()).all())
+
+
+@cache
+def get_median_word_weight() -> float:
+    return float(np.median(load_encoder().query_weights[:FREQUENT_WORD_COUNT]))
 
 
 @cache
