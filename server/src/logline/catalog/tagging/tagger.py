@@ -16,8 +16,8 @@ from logline.titles.schemas import IndexedTitle
 
 MAX_MOOD_COUNT = 3
 MAX_VIBE_COUNT = 5
-MIN_VIBE_PROBABILITY = 0.72
-MIN_BEST_VIBE_PROBABILITY = 0.6
+MIN_VIBE_PROBABILITY = 0.78
+MIN_BEST_VIBE_PROBABILITY = 0.62
 
 
 def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
