@@ -48,7 +48,7 @@ const lightColors: Record<ColorName, string> = {
 	outline: '#9AAAB6',
 	thumb: '#FFFFFF',
 	track: '#DFE8EF',
-	shimmer: '#F4F8FB',
+	shimmer: '#E9F0F5',
 	text: '#1E2022',
 	textSecondary: '#52616B',
 	accent: '#0B5CC0',

@@ -32,6 +32,7 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: Props) {
 		showToast({ message: messages[dispatch(toggleListEntry(title, 'watchLater'))] })
 	}
 
+	const hasReasons = matchReasons.length > 0
 	const actionLabel = isWatchLater ? 'Remove from Watch Later' : 'Add to Watch Later'
 	return (
 		<TitleRow
@@ -50,15 +51,17 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: Props) {
 					{title.synopsis}
 				</AppText>
 			)}
-			{matchReasons.length > 0 && (
-				<AppText variant='caption' color='accent' numberOfLines={1} style={styles.reasons}>
-					{joinFacts(matchReasons)}
-				</AppText>
-			)}
+			<AppText
+				variant='caption'
+				color={hasReasons ? 'accent' : 'textSecondary'}
+				numberOfLines={1}
+				style={styles.tags}>
+				{joinFacts(hasReasons ? matchReasons : title.genres)}
+			</AppText>
 		</TitleRow>
 	)
 })
 
 const styles = StyleSheet.create(theme => ({
-	reasons: { fontFamily: theme.fonts.medium }
+	tags: { fontFamily: theme.fonts.medium }
 }))

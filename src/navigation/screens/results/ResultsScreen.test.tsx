@@ -40,6 +40,12 @@ describe('a row', () => {
 		}
 	})
 
+	test('shows the genres when it has no match reason', async () => {
+		await renderResults('heat', { mode: 'exact', catalog: [buildTitle()] })
+
+		expect(within(getHeatRow()).getByText('Crime · Drama')).toBeOnTheScreen()
+	})
+
 	test('has a star badge once its title is a favorite', async () => {
 		const { dispatchAction } = await renderResults('heist')
 
