@@ -73,12 +73,14 @@ export function createBrowserFiles(): Files {
 		removePoster,
 		removeAllPosters,
 		pickTextFile,
-		shareExport: async (fileName, text) => {
-			const link = document.createElement('a')
-			link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }))
-			link.download = fileName
-			exportUrls.push(link.href)
-			link.click()
+		shareExport: async files => {
+			for (const { name, text } of files) {
+				const link = document.createElement('a')
+				link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }))
+				link.download = name
+				exportUrls.push(link.href)
+				link.click()
+			}
 		},
 		removeExports: async () => exportUrls.splice(0).forEach(url => URL.revokeObjectURL(url))
 	}

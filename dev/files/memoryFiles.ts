@@ -31,11 +31,12 @@ export function createMemoryFiles(): MemoryFiles {
 		},
 		removePoster: async name => void files.posters.delete(name),
 		removeAllPosters: async () => files.posters.clear(),
-		shareExport: async (fileName, text) => void files.exports.set(fileName, text),
+		shareExport: async parts => parts.forEach(({ name, text }) => files.exports.set(name, text)),
 		removeExports: async () => files.exports.clear(),
 		pickTextFile: async maxByteCount => {
 			if (files.textToPick === null) return { status: 'cancelled' }
-			if (files.textToPick.length > maxByteCount) return { status: 'tooLarge' }
+			if (new TextEncoder().encode(files.textToPick).length > maxByteCount)
+				return { status: 'tooLarge' }
 			return { status: 'picked', text: files.textToPick }
 		}
 	}

@@ -6,6 +6,11 @@ export interface PosterFile {
 	modifiedAtMs: number
 }
 
+export interface TextFile {
+	name: string
+	text: string
+}
+
 export type PickedFile =
 	{ status: 'picked'; text: string } | { status: 'cancelled' } | { status: 'tooLarge' }
 
@@ -16,8 +21,8 @@ export interface Files {
 	downloadPoster(serverPath: string, name: string): Promise<PosterFile>
 	removePoster(name: string): Promise<void>
 	removeAllPosters(): Promise<void>
-	/** Writes `text` to a temporary JSON file and opens the share sheet. */
-	shareExport(fileName: string, text: string): Promise<void>
+	/** Writes temporary JSON files and opens the share sheet. */
+	shareExport(files: TextFile[]): Promise<void>
 	removeExports(): Promise<void>
 	/** Opens the document picker. A file above `maxByteCount` is not read. */
 	pickTextFile(maxByteCount: number): Promise<PickedFile>

@@ -3,7 +3,7 @@ import BlobUtil from 'react-native-blob-util'
 import Share from 'react-native-share'
 
 import { ensureDirectory, removePath } from './directories'
-import type { PickedFile } from './files'
+import type { PickedFile, TextFile } from './files'
 
 const IMPORT_FILE_NAME = 'import.json'
 
@@ -14,13 +14,19 @@ export function removeExports(): Promise<void> {
 	return removePath(getExportDirectory())
 }
 
-/** The file outlives the call, because on Android the receiving app reads it afterwards. */
-export async function shareExport(fileName: string, text: string): Promise<void> {
-	const path = `${getExportDirectory()}/${fileName}`
+/** The files outlive the call, because on Android the receiving app reads them afterwards. */
+export async function shareExport(files: TextFile[]): Promise<void> {
 	await removeExports()
 	await ensureDirectory(getExportDirectory())
-	await BlobUtil.fs.writeFile(path, text, 'utf8')
-	await Share.open({ url: `file://${path}`, type: 'application/json', failOnCancel: false })
+	const urls: string[] = []
+	for (const { name, text } of files) {
+		const path = `${getExportDirectory()}/${name}`
+		await BlobUtil.fs.writeFile(path, text, 'utf8')
+		urls.push(`file://${path}`)
+	}
+	// On Android `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept.
+	const content = urls.length === 1 ? { url: urls[0] } : { urls }
+	await Share.open({ ...content, type: 'application/json', failOnCancel: false })
 }
 
 async function readDocument(uri: string, maxByteCount: number): Promise<PickedFile> {
@@ -34,7 +40,9 @@ async function readDocument(uri: string, maxByteCount: number): Promise<PickedFi
 	try {
 		// Some Android document providers report no size before the copy.
 		if ((await BlobUtil.fs.stat(path)).size > maxByteCount) return { status: 'tooLarge' }
-		return { status: 'picked', text: (await BlobUtil.fs.readFile(path, 'utf8')) as string }
+		// On iOS, readFile resolves to no value for a file that is not valid UTF-8.
+		const text = (await BlobUtil.fs.readFile(path, 'utf8')) as string | null | undefined
+		return { status: 'picked', text: text ?? '' }
 	} finally {
 		// keepLocalCopy creates a directory for each call.
 		await removePath(path.slice(0, path.lastIndexOf('/')))

@@ -123,7 +123,7 @@ describe('posters', () => {
 
 describe('an export', () => {
 	test('is shared as a file, and a dismissed share sheet is no error', async () => {
-		await files.shareExport('logline.json', '{}')
+		await files.shareExport([{ name: 'logline.json', text: '{}' }])
 
 		expect(mockFiles.get('/cache/exports/logline.json')).toBe('{}')
 		expect(Share.open).toHaveBeenCalledWith({
@@ -133,10 +133,18 @@ describe('an export', () => {
 		})
 	})
 
-	test('replaces the previous one', async () => {
-		await files.shareExport('first.json', '{}')
+	test('of several files is shared in one sheet', async () => {
+		await files.shareExport(['1.json', '2.json'].map(name => ({ name, text: '{}' })))
 
-		await files.shareExport('second.json', '{}')
+		expect(Share.open.mock.calls).toMatchObject([
+			[{ urls: ['file:///cache/exports/1.json', 'file:///cache/exports/2.json'] }]
+		])
+	})
+
+	test('replaces the previous one', async () => {
+		await files.shareExport([{ name: 'first.json', text: '{}' }])
+
+		await files.shareExport([{ name: 'second.json', text: '{}' }])
 
 		expect([...mockFiles.keys()]).toEqual(['/cache/exports/second.json'])
 	})
@@ -156,6 +164,13 @@ describe('picking a file', () => {
 
 		expect(await files.pickTextFile(10)).toEqual({ status: 'picked', text: '{}' })
 		expect(mockFiles.size).toBe(0)
+	})
+
+	test('returns empty text for a file that iOS cannot decode', async () => {
+		offerDocument('ÿØ', 2)
+		jest.spyOn(BlobUtil.fs, 'readFile').mockResolvedValueOnce(null)
+
+		expect(await files.pickTextFile(10)).toEqual({ status: 'picked', text: '' })
 	})
 
 	test('refuses an oversized file without copying it', async () => {

@@ -37,7 +37,7 @@ test('export, delete all and import restore every stored record and snapshot', a
 		.map(date => date.toISOString())
 	const text = fc.oneof(
 		fc.constantFrom('👩‍👩‍👧 🎬\n\nLine two\r\n\t"quoted" \\ \u2028', '🎬'.repeat(2000), '\ud83c'),
-		fc.string({ unit: 'binary', minLength: 1 })
+		fc.string({ unit: 'binary' }).filter(value => value.trim() !== '')
 	)
 	const fields = {
 		favorite: fc.record({ savedAt }),
@@ -64,6 +64,27 @@ test('export, delete all and import restore every stored record and snapshot', a
 	})
 
 	await fc.assert(property, { seed: 4, numRuns: 50 })
+}, 60_000)
+
+test('lists above the import limit are exported as several files that all import', async () => {
+	const synopsis = '映'.repeat(500_000)
+	const { storage, files, store } = await launchDevice(
+		buildHeistCatalog(36).map(title => ({
+			title: { ...title, synopsis },
+			record: { favorite: { savedAt: older } }
+		}))
+	)
+	const expectedKeys = new Set(storage.values.keys())
+
+	await store.dispatch(exportLists())
+	const texts = [...files.exports.values()]
+	await store.dispatch(deleteAllData())
+	for (const text of texts) {
+		files.textToPick = text
+		await store.dispatch(applyImport(await store.dispatch(previewImport())))
+	}
+
+	expect(new Set(storage.values.keys())).toEqual(expectedKeys)
 }, 60_000)
 
 test('the newer version of each field wins', async () => {
@@ -132,7 +153,7 @@ test('an oversized file is refused with the limit', async () => {
 
 test('a launch removes the previous temporary export', async () => {
 	const files = createMemoryFiles()
-	await files.shareExport('logline.json', '{}')
+	await files.shareExport([{ name: 'logline.json', text: '{}' }])
 
 	await launchStore(createMemoryStorage(), { files })
 

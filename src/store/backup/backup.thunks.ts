@@ -5,10 +5,10 @@ import { selectIsKeyWritable } from '../storage/storage.slice'
 import { flushWrites } from '../storage/storage.thunks'
 import { getRecordKey } from '../storage/storageKeys'
 import type { AppThunk, RootState } from '../store'
-import { ImportError, parseExport, serializeExport } from './exportFile'
+import { ImportError, parseExport, serializeExportParts } from './exportFile'
 
 const MAX_IMPORT_MEGABYTES = 50
-export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * 1024 * 1024
+const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * 1024 * 1024
 
 export interface ImportPreview {
 	savedTitles: SavedTitle[]
@@ -22,16 +22,20 @@ export interface ImportPreview {
 
 // Both export and import require loaded snapshots. Callers check `selectSnapshotStatus` first.
 
-/** Resolves to false, without opening the share sheet, when nothing is saved. */
+/** Resolves to the number of files shared: 0 when nothing is saved, several for very long lists. */
 export const exportLists =
-	(): AppThunk<Promise<boolean>> =>
+	(): AppThunk<Promise<number>> =>
 	async (_dispatch, getState, { adapters }) => {
 		const savedTitles = listSavedTitles(getState().savedTitles)
-		if (savedTitles.length === 0) return false
+		if (savedTitles.length === 0) return 0
 		const now = new Date()
-		const fileName = `logline-${now.toISOString().slice(0, 10)}.json`
-		await adapters.files.shareExport(fileName, serializeExport(savedTitles, now))
-		return true
+		const parts = serializeExportParts(savedTitles, now, MAX_IMPORT_BYTE_COUNT)
+		const files = parts.map((text, index) => {
+			const suffix = parts.length > 1 ? `-${index + 1}-of-${parts.length}` : ''
+			return { name: `logline-${now.toISOString().slice(0, 10)}${suffix}.json`, text }
+		})
+		await adapters.files.shareExport(files)
+		return files.length
 	}
 
 function buildPreview(state: RootState, fileTitles: SavedTitle[]): ImportPreview {

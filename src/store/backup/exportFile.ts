@@ -14,8 +14,10 @@ import {
 const EXPORT_FORMAT = 'logline-export'
 const EXPORT_VERSION = 1
 
-// Android cannot read a stored value above about 2 MB. A real snapshot has a few kilobytes.
-const MAX_SNAPSHOT_LENGTH = 200_000
+const MAX_BYTES_PER_CODE_UNIT = 3
+
+// Above the largest title that the server accepts, and below the 2 MB that Android can read back.
+const MAX_SNAPSHOT_LENGTH = 600_000
 
 const timestampSchema = z.iso
 	.datetime({ offset: true })
@@ -65,6 +67,21 @@ export function serializeExport(savedTitles: SavedTitle[], exportedAt: Date): st
 		if (note) document.notes.push({ titleId, text: note.text, updatedAt: note.savedAt })
 	}
 	return JSON.stringify(document)
+}
+
+/** Returns as many complete exports as are needed for none to exceed `maxByteCount` in UTF-8. */
+export function serializeExportParts(
+	savedTitles: SavedTitle[],
+	exportedAt: Date,
+	maxByteCount: number
+): string[] {
+	const text = serializeExport(savedTitles, exportedAt)
+	const isWithinLimit = text.length * MAX_BYTES_PER_CODE_UNIT <= maxByteCount
+	if (isWithinLimit || savedTitles.length === 1) return [text]
+	const middleIndex = Math.ceil(savedTitles.length / 2)
+	return [savedTitles.slice(0, middleIndex), savedTitles.slice(middleIndex)].flatMap(half =>
+		serializeExportParts(half, exportedAt, maxByteCount)
+	)
 }
 
 function parseJson(text: string): unknown {
@@ -120,6 +137,8 @@ export function parseExport(text: string): SavedTitle[] {
 		addField(titleId, { rating: { savedAt: ratedAt, stars } })
 	}
 	for (const { titleId, text: noteText, updatedAt } of notes) {
+		// The app stores no blank note, and a newer one would erase the note on the device.
+		if (noteText.trim() === '') continue
 		addField(titleId, { note: { savedAt: updatedAt, text: noteText } })
 	}
 	return [...savedTitles.values()]

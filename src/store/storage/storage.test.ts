@@ -200,7 +200,7 @@ describe('deleting all data', () => {
 		const files = createMemoryFiles()
 		const store = await launchStore(storage, { files })
 		await store.dispatch(getPosterCache()).load('/posters/heat.webp')
-		await files.shareExport('logline.json', '{}')
+		await files.shareExport([{ name: 'logline.json', text: '{}' }])
 		store.dispatch(recentQueryAdded('heist'))
 		store.dispatch(fieldRemovedWithUndo({ titleId: heat.id, field: 'favorite' }))
 

@@ -14,8 +14,10 @@ export function ExportRow({ disabled }: { disabled: boolean }) {
 	async function shareLists() {
 		setIsExporting(true)
 		try {
-			const hasSavedTitles = await dispatch(exportLists())
-			if (!hasSavedTitles) showToast({ message: 'Nothing to export yet. Save a title first.' })
+			const fileCount = await dispatch(exportLists())
+			if (fileCount === 0) showToast({ message: 'Nothing to export yet. Save a title first.' })
+			if (fileCount > 1)
+				showToast({ message: `Your lists take ${fileCount} files. Keep them all.` })
 		} catch {
 			showToast({ message: "Your lists couldn't be exported. Free up some space and try again." })
 		}
