@@ -30,7 +30,7 @@ const NOTICES: Record<StorageProblem, { title: string; message: string; canRetry
 	},
 	unreadableData: {
 		title: "Some saved data can't be read",
-		message: "Logline leaves it untouched and can't save changes to it.",
+		message: 'It is left untouched. You can repair it in Settings.',
 		canRetry: false
 	}
 }
@@ -44,7 +44,7 @@ export function StorageBanner() {
 	const notice = problem === null || problem === dismissedProblem ? null : NOTICES[problem]
 
 	useEffect(() => {
-		if (notice) AccessibilityInfo.announceForAccessibility(notice.title)
+		if (notice) AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`)
 	}, [notice])
 
 	if (!notice) return null

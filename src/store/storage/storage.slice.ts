@@ -5,12 +5,13 @@ import type { StoredData, StoredSnapshots } from './storageReader'
 /** `failed` and `newerFormat` make the whole storage read-only. */
 export type StorageStatus = 'loading' | 'ready' | 'failed' | 'newerFormat'
 
-export type StorageProblem = 'writeFailed' | 'readFailed' | 'newerFormat' | 'unreadableData'
+type ReadProblem = 'readFailed' | 'newerFormat' | 'unreadableData'
+export type StorageProblem = 'writeFailed' | ReadProblem
 
 interface StorageState {
 	status: StorageStatus
 	snapshotStatus: 'loading' | 'ready' | 'failed'
-	/** Keys whose values failed validation. They are never overwritten. */
+	/** Keys whose values failed validation. They are not written until they are quarantined. */
 	unreadableKeys: string[]
 	hasWriteFailed: boolean
 }
@@ -20,6 +21,12 @@ const initialState: StorageState = {
 	snapshotStatus: 'loading',
 	unreadableKeys: [],
 	hasWriteFailed: false
+}
+
+function getReadProblem(state: StorageState): ReadProblem | null {
+	if (state.status === 'newerFormat') return 'newerFormat'
+	if (state.status === 'failed' || state.snapshotStatus === 'failed') return 'readFailed'
+	return state.unreadableKeys.length > 0 ? 'unreadableData' : null
 }
 
 export const storageSlice = createSlice({
@@ -40,6 +47,9 @@ export const storageSlice = createSlice({
 		snapshotLoadFailed(state) {
 			state.snapshotStatus = 'failed'
 		},
+		unreadableValuesQuarantined(state) {
+			state.unreadableKeys = []
+		},
 		flushFinished(state, { payload }: PayloadAction<{ isStored: boolean }>) {
 			state.hasWriteFailed = !payload.isStored
 		},
@@ -51,13 +61,11 @@ export const storageSlice = createSlice({
 		selectStorageStatus: state => state.status,
 		selectSnapshotStatus: state => state.snapshotStatus,
 		selectIsHydrated: state => state.status !== 'loading',
+		selectUnreadableKeys: state => state.unreadableKeys,
+		selectReadProblem: getReadProblem,
 		/** Returns the most urgent problem. */
-		selectStorageProblem: (state): StorageProblem | null => {
-			if (state.hasWriteFailed) return 'writeFailed'
-			if (state.status === 'newerFormat') return 'newerFormat'
-			if (state.status === 'failed' || state.snapshotStatus === 'failed') return 'readFailed'
-			return state.unreadableKeys.length > 0 ? 'unreadableData' : null
-		},
+		selectStorageProblem: (state): StorageProblem | null =>
+			state.hasWriteFailed ? 'writeFailed' : getReadProblem(state),
 		selectIsKeyWritable: (state, key: string) =>
 			state.status === 'ready' && !state.unreadableKeys.includes(key)
 	}
@@ -68,6 +76,7 @@ export const {
 	storageLoadFailed,
 	snapshotsLoaded,
 	snapshotLoadFailed,
+	unreadableValuesQuarantined,
 	flushFinished,
 	allDataDeleted
 } = storageSlice.actions
@@ -76,6 +85,8 @@ export const {
 	selectStorageStatus,
 	selectSnapshotStatus,
 	selectIsHydrated,
+	selectUnreadableKeys,
+	selectReadProblem,
 	selectStorageProblem,
 	selectIsKeyWritable
 } = storageSlice.selectors

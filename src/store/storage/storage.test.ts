@@ -153,6 +153,14 @@ describe('unreadable data', () => {
 		expect(selectIsFavorite((await launchStore(storage)).getState(), otherTitle.id)).toBe(true)
 	})
 
+	test('a record under an invalid title id does not break the lists', async () => {
+		const storage = createMemoryStorage({ 'record:949': storedFavorite['record:mv:949'] })
+
+		const store = await launchStore(storage)
+
+		expect(listSavedTitles(store.getState().savedTitles)).toEqual([])
+	})
+
 	test('a record with an unreadable snapshot is still listed', async () => {
 		const storage = createMemoryStorage({ ...storedFavorite, 'snapshot:mv:949': '{' })
 

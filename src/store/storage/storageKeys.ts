@@ -10,6 +10,10 @@ const SNAPSHOT_PREFIX = 'snapshot:'
 export const getRecordKey = (titleId: string): string => RECORD_PREFIX + titleId
 export const getSnapshotKey = (titleId: string): string => SNAPSHOT_PREFIX + titleId
 
+/** The timestamp keeps a later quarantine of `key` from overwriting this one. */
+export const getQuarantineKey = (key: string, timestamp: string): string =>
+	`quarantine:${timestamp}:${key}`
+
 export const isRecordKey = (key: string): boolean => key.startsWith(RECORD_PREFIX)
 export const isSnapshotKey = (key: string): boolean => key.startsWith(SNAPSHOT_PREFIX)
 

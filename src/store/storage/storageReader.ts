@@ -40,6 +40,20 @@ function parseValue<Value>(text: string, schema: z.ZodType<Value>): Value | unde
 	}
 }
 
+/** Omits missing keys. */
+export async function readTexts(
+	storage: KeyValueStorage,
+	keys: string[]
+): Promise<[key: string, text: string][]> {
+	const entries: [string, string][] = []
+	for (const batch of splitIntoBatches(keys)) {
+		for (const [key, text] of Object.entries(await storage.getMany(batch))) {
+			if (text !== null) entries.push([key, text])
+		}
+	}
+	return entries
+}
+
 /** A missing key appears in neither result. */
 async function readValues<Value>(
 	storage: KeyValueStorage,
@@ -48,9 +62,9 @@ async function readValues<Value>(
 ): Promise<{ values: Map<string, Value>; unreadableKeys: string[] }> {
 	const values = new Map<string, Value>()
 	const unreadableKeys: string[] = []
+	// Parsing between reads lets the interface render while thousands of snapshots load.
 	for (const batch of splitIntoBatches(keys)) {
-		for (const [key, text] of Object.entries(await storage.getMany(batch))) {
-			if (text === null) continue
+		for (const [key, text] of await readTexts(storage, batch)) {
 			const value = parseValue(text, schema)
 			if (value === undefined) unreadableKeys.push(key)
 			else values.set(key, value)
@@ -58,6 +72,9 @@ async function readValues<Value>(
 	}
 	return { values, unreadableKeys }
 }
+
+const hasValidTitleId = (key: string): boolean =>
+	titleSchema.shape.id.safeParse(getTitleId(key)).success
 
 async function checkFormatVersion(storage: KeyValueStorage): Promise<void> {
 	const { values, unreadableKeys } = await readValues(storage, [FORMAT_VERSION_KEY], z.int().min(1))
@@ -73,11 +90,15 @@ export async function readStoredData(storage: KeyValueStorage): Promise<StoredDa
 	await checkFormatVersion(storage)
 	const keys = new Set(await storage.getAllKeys())
 	const settings = await readValues(storage, [SETTINGS_KEY], settingsSchema)
-	const records = await readValues(storage, [...keys].filter(isRecordKey), titleRecordSchema)
+	const recordKeys = [...keys].filter(isRecordKey)
+	const records = await readValues(storage, recordKeys.filter(hasValidTitleId), titleRecordSchema)
 	return {
 		settings: settings.values.get(SETTINGS_KEY) ?? DEFAULT_SETTINGS,
 		records: [...records.values].map(([key, record]) => [getTitleId(key), record]),
-		unreadableKeys: [...settings.unreadableKeys, ...records.unreadableKeys],
+		unreadableKeys: [
+			...settings.unreadableKeys,
+			...recordKeys.filter(key => !records.values.has(key))
+		],
 		orphanSnapshotKeys: [...keys].filter(
 			key => isSnapshotKey(key) && !keys.has(getRecordKey(getTitleId(key)))
 		)

@@ -181,6 +181,18 @@ test('lists of a newer format are not presented as empty', async () => {
 	expect(screen.getByText("Your lists can't be shown")).toBeOnTheScreen()
 })
 
+test('a failed write does not hide a failed read behind the loading state', async () => {
+	const storage = createMemoryStorage(storedValues)
+	const getMany = keys =>
+		keys[0].startsWith('snapshot:') ? Promise.reject(new Error('I/O error')) : storage.getMany(keys)
+	const setMany = () => Promise.reject(new Error('Disk full'))
+	const { store } = await renderLists({ storage: { ...storage, getMany, setMany } })
+
+	await act(async () => store.dispatch(toggleListEntry(alien, 'favorite')))
+
+	expect(screen.getByText("Your lists can't be shown")).toBeOnTheScreen()
+})
+
 test('Retry shows the lists after a failed read', async () => {
 	const storage = createMemoryStorage(storedValues)
 	jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('Database locked'))

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/molecules/EmptyState'
 import { useAppSelector } from '@/store/hooks'
 import { filterSavedTitles, type ListSort, sortSavedTitles } from '@/store/savedTitles/listQuery'
 import type { RecordField } from '@/store/savedTitles/titleRecord'
-import { selectSnapshotStatus, selectStorageProblem } from '@/store/storage/storage.slice'
+import { selectReadProblem, selectSnapshotStatus } from '@/store/storage/storage.slice'
 
 import { LIST_TABS } from './listTabs'
 import { ListToolbar } from './ListToolbar'
@@ -24,7 +24,7 @@ const scrollAnchoring = { disabled: true }
 export function SavedList({ field }: { field: RecordField }) {
 	const { theme } = useUnistyles()
 	const isLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
-	const problem = useAppSelector(selectStorageProblem)
+	const problem = useAppSelector(selectReadProblem)
 
 	if (isLoaded) return <LoadedList field={field} />
 	if (problem === 'readFailed' || problem === 'newerFormat') {

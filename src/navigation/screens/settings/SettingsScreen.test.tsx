@@ -42,6 +42,31 @@ test('"Clear search history" removes the stored queries', async () => {
 	expect(JSON.parse(storage.values.get('settings')).recentQueries).toEqual([])
 })
 
+test('"Clear search history" does not claim to have cleared unreadable settings', async () => {
+	const { press } = await renderSettings({ settings: '{' })
+
+	await press('Clear search history')
+
+	expect(screen.getByText(/^Earlier searches weren't cleared/)).toBeOnTheScreen()
+})
+
+test('"Repair saved data" is absent while all data is readable', async () => {
+	await renderSettings(buildStoredValues(savedTitles))
+
+	expect(screen.queryByText('Repair saved data')).not.toBeOnTheScreen()
+})
+
+test('"Repair saved data" makes unreadable settings writable', async () => {
+	const { storage, user, press } = await renderSettings({ settings: '{' })
+	await press('Repair saved data')
+	await press('Repair')
+
+	await press('Theme: System')
+	await user.press(screen.getByRole('radio', { name: 'Dark' }))
+
+	expect(JSON.parse(storage.values.get('settings')).themePreference).toBe('dark')
+})
+
 test.each([
 	['Privacy', /stored on this device/],
 	['Credits', /Material Symbols/]

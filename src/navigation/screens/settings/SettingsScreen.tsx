@@ -13,12 +13,18 @@ import {
 	searchHistoryCleared,
 	themePreferenceChanged
 } from '@/store/settings/settings.slice'
-import { selectSnapshotStatus } from '@/store/storage/storage.slice'
+import {
+	selectIsKeyWritable,
+	selectSnapshotStatus,
+	selectUnreadableKeys
+} from '@/store/storage/storage.slice'
+import { SETTINGS_KEY } from '@/store/storage/storageKeys'
 
 import { ChoiceRow } from './ChoiceRow'
 import { DeleteAllRow } from './DeleteAllRow'
 import { ExportRow } from './ExportRow'
 import { ImportRow } from './ImportRow'
+import { RepairRow } from './RepairRow'
 import { SettingsGroup } from './SettingsGroup'
 import { SettingsRow } from './SettingsRow'
 
@@ -41,10 +47,16 @@ export function SettingsScreen() {
 	const { showToast } = useToast()
 	const settings = useAppSelector(state => state.settings)
 	const areListsLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
+	const areSettingsWritable = useAppSelector(state => selectIsKeyWritable(state, SETTINGS_KEY))
+	const unreadableKeys = useAppSelector(selectUnreadableKeys)
 
 	function clearHistory() {
 		dispatch(searchHistoryCleared())
-		showToast({ message: 'Search history cleared' })
+		showToast({
+			message: areSettingsWritable
+				? 'Search history cleared'
+				: "Earlier searches weren't cleared. Logline can't read its saved settings."
+		})
 	}
 
 	return (
@@ -53,6 +65,11 @@ export function SettingsScreen() {
 				Settings
 			</AppText>
 			<ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+				{unreadableKeys.length > 0 && (
+					<SettingsGroup footer="Some saved data can't be read, so changes to it aren't saved.">
+						<RepairRow unreadableKeys={unreadableKeys} />
+					</SettingsGroup>
+				)}
 				<SettingsGroup
 					title='Search'
 					footer='Depth is how many of the best matches a search shows.'>
