@@ -1,28 +1,38 @@
-"""The catalog version that this process serves, and the thread that keeps it current."""
+"""The catalog version that a request is answered from."""
 
-import logging
-import threading
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, Request
 from sqlalchemy import Engine
-from sqlalchemy.exc import DBAPIError, ProgrammingError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
+from logline.database import CONNECT_TIMEOUT_SECONDS, POOL_SIZE, create_database_engine
 from logline.errors import CatalogUnavailableError
-from logline.index.errors import IndexLoadError
 from logline.index.search_index import SearchIndex
-from logline.settings import Settings
 from logline.titles import repository
-from logline.titles.repository import CatalogVersion
 from logline.titles.schemas import Title
+from logline.titles.version import CatalogVersion
 
-logger = logging.getLogger(__name__)
+# More threads only contend for the interpreter lock and hold more memory. One connection of the
+# pool remains for the catalog watcher.
+MAX_CONCURRENT_REQUESTS = POOL_SIZE - 1
 
-POLL_INTERVAL_SECONDS = 0.5
+
+def create_serving_engine(database_url: str) -> Engine:
+    """Create an engine that reads in one round trip: immutable rows need no transaction."""
+    return create_database_engine(
+        database_url,
+        isolation_level="AUTOCOMMIT",
+        pool_pre_ping=False,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Otherwise a query to a host that has gone offline blocks for about 15 minutes.
+            "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
+        },
+    )
 
 
 @dataclass(frozen=True)
@@ -34,77 +44,35 @@ class ServedCatalog:
     engine: Engine
 
     def get_titles(self, title_ids: Sequence[str]) -> dict[str, Title]:
-        # The connection is held for this query alone. A session that spans the request would
-        # deadlock once the waiting requests occupy every worker thread.
+        """Return a title for each of `title_ids`, which must all be in the index."""
+        try:
+            return self._read_titles(title_ids)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+            # The connection predated a database restart, and the pool has now discarded all of
+            # those. A retry here saves every other request the round trip of a pre-ping.
+            return self._read_titles(title_ids)
+
+    def _read_titles(self, title_ids: Sequence[str]) -> dict[str, Title]:
         with Session(self.engine) as session:
-            return repository.get_titles(session, self.version, title_ids)
+            titles = repository.get_titles(session, self.version, title_ids)
+            # Two later loads remove this version's rows, possibly before the process switches.
+            if titles.keys() != set(title_ids) and (
+                published_version := repository.get_published_version(session)
+            ):
+                titles = repository.get_titles(session, published_version, title_ids)
+        if titles.keys() != set(title_ids):
+            raise CatalogUnavailableError("The catalog is being replaced. Repeat the request.")
+        return titles
 
 
-class CatalogWatcher:
-    """Loads each newly published version. If a load fails, the previous version stays served."""
-
-    def __init__(self, settings: Settings, engine: Engine) -> None:
-        self._settings = settings
-        self._engine = engine
-        self._catalog: ServedCatalog | None = None
-        self._failure_message = ""
-
-    def get_catalog(self) -> ServedCatalog:
-        if self._catalog is None:
-            raise CatalogUnavailableError("No catalog is loaded. The server log names the cause.")
-        return self._catalog
-
-    @contextmanager
-    def watch_versions(self) -> Iterator[None]:
-        """Load the published version, then poll for new ones until the context exits."""
-        stop_event = threading.Event()
-
-        def poll_until_stopped() -> None:
-            while not stop_event.wait(POLL_INTERVAL_SECONDS):
-                self._refresh_catalog()
-
-        self._refresh_catalog()
-        thread = threading.Thread(target=poll_until_stopped, daemon=True)
-        thread.start()
-        try:
-            yield
-        finally:
-            stop_event.set()
-            thread.join()
-
-    def _refresh_catalog(self) -> None:
-        try:
-            self._load_published_version()
-        except (IndexLoadError, CatalogUnavailableError) as error:
-            self._log_failure(str(error))
-        except ProgrammingError:
-            self._log_failure("The database schema is missing or outdated. Run `logline migrate`.")
-        except DBAPIError:
-            self._log_failure("PostgreSQL is unreachable. Check the server and DATABASE_URL.")
-        else:
-            self._failure_message = ""
-
-    def _load_published_version(self) -> None:
-        with Session(self._engine) as session:
-            version = repository.get_published_version(session)
-        if version is None:
-            raise CatalogUnavailableError(
-                "No catalog is published. Run `logline catalog load --starter`."
-            )
-        if self._catalog is None or self._catalog.version != version:
-            index = SearchIndex.load(self._settings.get_index_directory(version))
-            self._catalog = ServedCatalog(version, index, self._engine)
-            logger.info("Serving catalog version %d: %d titles", version.number, len(index.columns))
-
-    def _log_failure(self, message: str) -> None:
-        if message != self._failure_message:
-            logger.error(message)
-        self._failure_message = message
+async def get_served_catalog(request: Request) -> AsyncIterator[ServedCatalog]:
+    # As a generator, the dependency counts toward `max_concurrency` until the endpoint returns.
+    yield request.app.state.catalog_watcher.get_catalog()
 
 
-async def get_served_catalog(request: Request) -> ServedCatalog:
-    watcher: CatalogWatcher = request.app.state.catalog_watcher
-    return watcher.get_catalog()
-
-
-CatalogDependency = Annotated[ServedCatalog, Depends(get_served_catalog)]
+CatalogDependency = Annotated[
+    ServedCatalog,
+    Depends(get_served_catalog, scope="function", max_concurrency=MAX_CONCURRENT_REQUESTS),
+]

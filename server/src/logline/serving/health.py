@@ -18,7 +18,7 @@ class Health(ResponseModel):
 
 @router.get("/health", responses=describe_errors(HTTPStatus.SERVICE_UNAVAILABLE))
 def get_health(catalog: CatalogDependency) -> Health:
-    """Report whether an index is loaded and the database answers."""
-    with catalog.engine.connect() as connection:
-        connection.exec_driver_sql("SELECT 1")
-    return Health(catalog_version=catalog.version.number, title_count=len(catalog.index.columns))
+    """Report whether an index is loaded and its titles can be read from the database."""
+    columns = catalog.index.columns
+    catalog.get_titles([columns.get_title_id(0)])
+    return Health(catalog_version=catalog.version.number, title_count=len(columns))
