@@ -27,6 +27,8 @@ def are_merged(first_fields, second_fields):
         ({"cast_names": CAST}, {"cast_names": CAST, "year": None}),
         ({"cast_names": CAST, "imdb_id": "tt1"}, {"cast_names": CAST, "imdb_id": "tt2"}),
         ({"cast_names": CAST}, {"cast_names": CAST, "name": "Night Ferry: The Movie"}),
+        ({"cast_names": CAST}, {"cast_names": CAST, "name": "Night Ferry: Part One"}),
+        ({"cast_names": CAST}, {"cast_names": CAST, "name": "Tides: Episode V - Night Ferry"}),
         (
             {"cast_names": LARGE_CAST, "name": "Tom Finch and the Sorcerer's Stone"},
             {"cast_names": LARGE_CAST, "name": "Tom Finch and the Philosopher's Stone"},
@@ -47,6 +49,10 @@ def test_records_of_the_same_film_merge(first_fields, second_fields):
         ({"imdb_id": "tt1"}, {"imdb_id": "tt1", "name": "Day Train", "year": 2010}),
         ({"cast_names": CAST}, {"cast_names": CAST, "year": 2005}),
         ({"cast_names": LARGE_CAST}, {"cast_names": LARGE_CAST, "name": "Night Ferry II"}),
+        (
+            {"cast_names": CAST, "name": "Tides 1: Ebb"},
+            {"cast_names": CAST, "name": "Tides 2: Ebb"},
+        ),
         ({"cast_names": CAST}, {"cast_names": CAST, "name": "Night Ferry Returns", "year": 1991}),
     ],
 )

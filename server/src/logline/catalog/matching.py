@@ -42,14 +42,22 @@ def are_years_close(first: Identity, second: Identity) -> bool:
     return first.year is None or second.year is None or abs(first.year - second.year) <= 1
 
 
+def are_different_installments(first: str, second: str) -> bool:
+    """Sources may omit a number that precedes a subtitle, but not one that ends a sequel's name."""
+    first_numbers, second_numbers = (re.findall(r"[0-9]+", name) for name in (first, second))
+    if first_numbers and second_numbers:
+        return first_numbers != second_numbers
+    return any(re.search(r" (?!1$)[0-9]+$", name) for name in (first, second))
+
+
 def are_names_similar(first: str, second: str, shared_cast_count: int) -> bool:
     """Accept a subtitle, a prefix or another spelling, but not the number of a sequel."""
     thresholds = [score for count, score in SIMILAR_NAME_THRESHOLDS if shared_cast_count >= count]
     if not thresholds:
         return False
     first, second = (normalize_numbers(normalize_title(name)) for name in (first, second))
-    has_same_numbers = re.findall(r"[0-9]+", first) == re.findall(r"[0-9]+", second)
-    return has_same_numbers and fuzz.token_set_ratio(first, second) >= min(thresholds)
+    is_similar = fuzz.token_set_ratio(first, second) >= min(thresholds)
+    return is_similar and not are_different_installments(first, second)
 
 
 class NameMatcher:
