@@ -26,7 +26,16 @@ export default defineConfig(
 			'no-console': 'error',
 			'no-restricted-imports': [
 				'error',
-				{ patterns: [{ group: ['**/dev/**'], message: 'Release code must not import dev/.' }] }
+				{
+					paths: [
+						{
+							name: 'react-native',
+							importNames: ['StatusBar'],
+							message: "Use the stack's statusBarStyle option, which Info.plist is configured for."
+						}
+					],
+					patterns: [{ group: ['**/dev/**'], message: 'Release code must not import dev/.' }]
+				}
 			],
 			'no-restricted-syntax': [
 				'error',

@@ -1,8 +1,8 @@
 import type { InitialState } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { StatusBar, View } from 'react-native'
+import { View } from 'react-native'
 import ErrorBoundary from 'react-native-error-boundary'
-import { StyleSheet, useUnistyles } from 'react-native-unistyles'
+import { StyleSheet } from 'react-native-unistyles'
 
 import { StorageBanner } from '@/components/organisms/StorageBanner'
 import { useThemePreference } from '@/hooks/useThemePreference'
@@ -14,7 +14,6 @@ import { selectIsHydrated } from '@/store/storage/storage.slice'
 
 export function AppContent({ initialState }: { initialState?: InitialState }) {
 	const { splashScreen } = useAdapters()
-	const { theme } = useUnistyles()
 	const isHydrated = useAppSelector(selectIsHydrated)
 	useThemePreference()
 
@@ -25,7 +24,6 @@ export function AppContent({ initialState }: { initialState?: InitialState }) {
 
 	return (
 		<View style={styles.root}>
-			<StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
 			{isHydrated && (
 				<ErrorBoundary FallbackComponent={CrashScreen}>
 					<StorageBanner />

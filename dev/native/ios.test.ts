@@ -25,6 +25,18 @@ test('has no App Transport Security exception', () => {
 	expect(info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false })
 })
 
+test('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+	const { UISceneConfigurations } = info.UIApplicationSceneManifest
+
+	expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+		{ UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' }
+	])
+})
+
+test('lets each screen set the status bar style', () => {
+	expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true)
+})
+
 test('declares no data collection and no tracking', () => {
 	expect(plist.parse(readText('ios/Logline/PrivacyInfo.xcprivacy'))).toMatchObject({
 		NSPrivacyCollectedDataTypes: [],

@@ -38,7 +38,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 			theme={navigationTheme}
 			initialState={initialState}
 			documentTitle={DOCUMENT_TITLE}>
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false, statusBarStyle: theme.isDark ? 'light' : 'dark' }}>
 				<Stack.Screen name='Tabs' component={TabNavigator} />
 				<Stack.Screen name='QuickPicks' component={QuickPicksScreen} />
 				<Stack.Screen name='TitleDetail' component={TitleDetailScreen} />

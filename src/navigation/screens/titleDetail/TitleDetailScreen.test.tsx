@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
+import { ScreenStackItem } from 'react-native-screens'
 import { buildTitle } from '@/test/buildTitle'
 import { renderTitleDetail } from '@/test/renderTitleDetail'
 import { createFakeSearchApi } from '../../../../dev/fakeSearchApi'
@@ -109,6 +110,19 @@ test('the top bar shows the name after scrolling', async () => {
 	})
 
 	expect(topBar.getByText('Heat', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('the status bar is light over the backdrop and dark over the light top bar', async () => {
+	await renderTitleDetail()
+	const getStatusBarStyle = () =>
+		screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.statusBarStyle
+	expect(getStatusBarStyle()).toBe('light')
+
+	fireEvent.scroll(screen.getByTestId('title-detail-scroll'), {
+		nativeEvent: { contentOffset: { y: 300 } }
+	})
+
+	expect(getStatusBarStyle()).toBe('dark')
 })
 
 test.each([

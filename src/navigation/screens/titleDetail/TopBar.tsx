@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native'
-import { StatusBar, View } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { useLayoutEffect } from 'react'
+import { View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { StyleSheet } from 'react-native-unistyles'
+import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { AppText } from '@/components/atoms/AppText'
 import { IconButton } from '@/components/atoms/IconButton'
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
@@ -20,14 +21,17 @@ interface TopBarProps {
 
 export function TopBar({ name, isOpaque, onBack }: TopBarProps) {
 	const insets = useSafeAreaInsets()
-	const isFocused = useIsFocused()
+	const navigation = useNavigation()
+	const { theme } = useUnistyles()
 	const fadeStyle = useAnimatedStyle(() => ({
 		opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS })
 	}))
 
+	const statusBarStyle = isOpaque && !theme.isDark ? 'dark' : 'light'
+	useLayoutEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle])
+
 	return (
 		<View testID='title-detail-top-bar' style={styles.container}>
-			{isFocused && !isOpaque && <StatusBar barStyle='light-content' />}
 			<Animated.View aria-hidden style={[{ pointerEvents: isOpaque ? 'auto' : 'none' }, fadeStyle]}>
 				<View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
 					{isOpaque && (
