@@ -42,7 +42,8 @@ function checkBundle(platform: 'android' | 'ios'): void {
 	}
 
 	execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath])
-	console.log(`${platform}: ${sources.length} modules, ${formatFileSize(bytecodePath)} of bytecode`)
+	const sizes = `${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of bytecode`
+	console.log(`${platform}: ${sources.length} modules, ${sizes}`)
 }
 
 runScript(async () => {
