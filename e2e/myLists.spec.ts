@@ -56,6 +56,17 @@ test('a swipe leaves the other rows closed', async ({ page }) => {
 	await expect.poll(async () => new Set(await getOffsets())).toEqual(new Set([0]))
 })
 
+test('searching a scrolled list shows its first match', async ({ page }) => {
+	await openList(page, 'Favorites')
+	await getRow(page, 'Heat').hover()
+	await page.mouse.wheel(0, 1500)
+	await expect(getRow(page, 'Heat')).not.toBeInViewport()
+
+	await page.getByRole('searchbox').fill('e')
+
+	await expect(getRow(page, 'Heat')).toBeInViewport()
+})
+
 test('a short drag removes nothing', async ({ page }) => {
 	await openList(page, 'Favorites')
 

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { useState } from 'react'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 
@@ -7,6 +7,7 @@ import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
 import { IconButton } from '@/components/atoms/IconButton'
 import { Touchable } from '@/components/atoms/Touchable'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectStorageProblem, type StorageProblem } from '@/store/storage/storage.slice'
 import { retryStorage } from '@/store/storage/storage.thunks'
@@ -43,9 +44,7 @@ export function StorageBanner() {
 	const [dismissedProblem, setDismissedProblem] = useState<StorageProblem | null>(null)
 	const notice = problem === null || problem === dismissedProblem ? null : NOTICES[problem]
 
-	useEffect(() => {
-		if (notice) AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`)
-	}, [notice])
+	useAnnouncement(notice && `${notice.title}. ${notice.message}`)
 
 	if (!notice) return null
 	const textProps = {

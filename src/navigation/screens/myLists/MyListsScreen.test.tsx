@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { toggleListEntry } from '@/store/savedTitles/savedTitles.thunks'
@@ -7,7 +8,6 @@ import { renderApp } from '@/test/renderApp'
 
 import { buildStoredValues } from '../../../../dev/storage/buildStoredValues'
 import { createMemoryStorage } from '../../../../dev/storage/memoryStorage'
-import { SwipeToRemove } from './SwipeToRemove'
 
 const older = { savedAt: '2020-01-08T12:00:00.000Z' }
 const newer = { savedAt: '2020-03-08T12:00:00.000Z' }
@@ -37,10 +37,11 @@ const listRowNames = () =>
 		.queryAllByTestId('title-row')
 		.map(row => (row.props.accessibilityLabel ?? row.props['aria-label']).split(',')[0])
 
-async function removeWithScreenReader(name) {
+async function performRowAction(name, actionLabel) {
 	const row = screen.getByRole('button', { name: new RegExp(`^${name},`) })
+	const action = row.props.accessibilityActions.find(({ label }) => label === actionLabel)
 	await act(async () => {
-		fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'remove' } })
+		fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: action.name } })
 	})
 }
 
@@ -108,19 +109,38 @@ test('a search without a match differs from an empty list', async () => {
 
 test("a swipe removes only that tab's record", async () => {
 	const { user } = await renderLists()
-	const [swipeable] = screen.UNSAFE_getAllByType(SwipeToRemove)
+	const [swipeable] = screen.UNSAFE_getAllByType(Swipeable)
 
-	await act(async () => swipeable.findByType(Swipeable).props.onSwipeableOpen('left'))
+	await act(async () => {
+		fireEvent(swipeable, 'swipeableWillOpen')
+		fireEvent(swipeable, 'swipeableOpen')
+	})
 
 	expect(listRowNames()).toEqual(['Alien'])
 	await user.press(screen.getByRole('tab', { name: 'Watch Later' }))
 	expect(listRowNames()).toEqual(['Heat', 'Alien'])
 })
 
+test('a removal names the removed title', async () => {
+	await renderLists()
+
+	await performRowAction('Alien', 'Remove')
+
+	expect(screen.getByText('Removed Alien')).toBeOnTheScreen()
+})
+
+test('a screen reader can undo a removal from any row', async () => {
+	await renderLists()
+	await performRowAction('Alien', 'Remove')
+
+	await performRowAction('Heat', 'Undo last removal')
+
+	expect(listRowNames()).toEqual(['Heat', 'Alien'])
+})
+
 test('Undo brings a removed title back', async () => {
 	const { user } = await renderLists()
-	await removeWithScreenReader('Alien')
-	expect(screen.getByText('Removed Alien')).toBeOnTheScreen()
+	await performRowAction('Alien', 'Remove')
 
 	await user.press(screen.getByRole('button', { name: 'Undo' }))
 
@@ -129,7 +149,7 @@ test('Undo brings a removed title back', async () => {
 
 test('Undo disappears after five seconds', async () => {
 	await renderLists()
-	await removeWithScreenReader('Alien')
+	await performRowAction('Alien', 'Remove')
 
 	await act(() => jest.advanceTimersByTimeAsync(5000))
 
@@ -156,6 +176,16 @@ test('"Pick another" never repeats the current pick', async () => {
 	await user.press(screen.getByRole('button', { name: 'Pick another' }))
 
 	expect([firstName, findPickedName()].sort()).toEqual(['Alien', 'Heat'])
+})
+
+test('a screen reader hears the picked title', async () => {
+	const { user } = await renderLists({ listTab: 'Watch Later' })
+
+	await user.press(screen.getByRole('button', { name: 'Pick for me' }))
+
+	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+		expect.stringMatching(/^Picked (Heat|Alien)$/)
+	)
 })
 
 test('the lists request no poster', async () => {

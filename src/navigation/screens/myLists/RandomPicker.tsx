@@ -9,6 +9,7 @@ import { Button } from '@/components/atoms/Button'
 import { Poster } from '@/components/molecules/poster/Poster'
 import { TitleFacts } from '@/components/molecules/TitleFacts'
 import { DialogFrame } from '@/components/organisms/DialogFrame'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useAppSelector } from '@/store/hooks'
 import { selectSnapshotStatus } from '@/store/storage/storage.slice'
 import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
@@ -26,6 +27,7 @@ export function RandomPicker() {
 	const isLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
 	const titles = useSavedTitles('watchLater').map(({ title }) => title)
 	const [pickedTitle, setPickedTitle] = useState<Title | null>(null)
+	useAnnouncement(pickedTitle && `Picked ${pickedTitle.name}`)
 	if (!isLoaded || titles.length === 0) return null
 
 	const pickTitle = () =>
@@ -50,7 +52,7 @@ export function RandomPicker() {
 				<DialogFrame isVisible title='How about this one?' onDismiss={close}>
 					<View style={styles.pick}>
 						{hasPoster && <Poster title={pickedTitle} width={96} cacheOnly />}
-						<View aria-live='polite' style={styles.details}>
+						<View style={styles.details}>
 							<AppText variant='heading' numberOfLines={2}>
 								{pickedTitle.name}
 							</AppText>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
-import { useMemo, useState } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 
 import { EmptyState } from '@/components/molecules/EmptyState'
 import { useAppSelector } from '@/store/hooks'
 import { filterSavedTitles, type ListSort, sortSavedTitles } from '@/store/savedTitles/listQuery'
+import type { SavedTitle } from '@/store/savedTitles/savedTitles.slice'
 import type { RecordField } from '@/store/savedTitles/titleRecord'
 import { selectReadProblem, selectSnapshotStatus } from '@/store/storage/storage.slice'
 
@@ -41,8 +42,8 @@ export function SavedList({ field }: { field: RecordField }) {
 		)
 	}
 	return (
-		<View style={styles.loading}>
-			<ActivityIndicator aria-label='Loading your lists' color={theme.colors.accent} />
+		<View role='progressbar' aria-label='Loading your lists' accessible style={styles.loading}>
+			<ActivityIndicator size='large' color={theme.colors.accent} />
 		</View>
 	)
 }
@@ -61,6 +62,9 @@ function LoadedList({ field }: { field: RecordField }) {
 		[field, sortedTitles, text]
 	)
 	const tab = LIST_TABS[field]
+
+	const list = useRef<FlashListRef<SavedTitle>>(null)
+	useEffect(() => list.current?.scrollToTop(), [text])
 
 	if (savedTitles.length === 0) {
 		const openSearch = () =>
@@ -94,7 +98,8 @@ function LoadedList({ field }: { field: RecordField }) {
 				/>
 			) : (
 				<FlashList
-					// A new order starts at the top.
+					ref={list}
+					// Recycled rows keep their old order in the view tree, which a screen reader follows.
 					key={sort}
 					data={matches}
 					keyExtractor={({ title }) => title.id}

@@ -6,8 +6,13 @@ import { StyleSheet } from 'react-native-unistyles'
 import { AppText } from '@/components/atoms/AppText'
 import { Star } from '@/components/atoms/Star'
 import { TitleRow } from '@/components/molecules/TitleRow'
-import { useAppDispatch } from '@/store/hooks'
-import { fieldRemovedWithUndo, type SavedTitle } from '@/store/savedTitles/savedTitles.slice'
+import { useAppDispatch, useAppSelector } from '@/store/hooks'
+import { selectPendingUndo } from '@/store/savedTitles/savedTitles.selectors'
+import {
+	fieldRemovedWithUndo,
+	removalUndone,
+	type SavedTitle
+} from '@/store/savedTitles/savedTitles.slice'
 import { type RecordField, STAR_VALUES } from '@/store/savedTitles/titleRecord'
 import { formatCount } from '@/utils/formatCount'
 import { formatDate } from '@/utils/formatDate'
@@ -18,6 +23,9 @@ import { SwipeToRemove } from './SwipeToRemove'
 // Requesting the posters of a list would disclose the list to the server.
 const posterProps = { cacheOnly: true }
 
+// After a removal the screen reader's focus is on a row, too far from the Undo button to reach in time.
+const UNDO_ACTION = { name: 'undo', label: 'Undo last removal' }
+
 interface Props extends SavedTitle {
 	field: RecordField
 }
@@ -25,6 +33,7 @@ interface Props extends SavedTitle {
 export const SavedRow = memo(function SavedRow({ field, title, record }: Props) {
 	const dispatch = useAppDispatch()
 	const navigation = useNavigation()
+	const canUndo = useAppSelector(state => selectPendingUndo(state) !== null)
 	const { datePrefix, removeLabel } = LIST_TABS[field]
 	const savedAt = record[field]?.savedAt
 	const dateText = savedAt && `${datePrefix} ${formatDate(savedAt)}`
@@ -45,9 +54,13 @@ export const SavedRow = memo(function SavedRow({ field, title, record }: Props) 
 					accessibilityHint={[stars && formatCount(stars, 'star'), noteText, dateText]
 						.filter(Boolean)
 						.join('. ')}
-					accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+					accessibilityActions={[
+						...(canUndo ? [UNDO_ACTION] : []),
+						{ name: 'remove', label: removeLabel }
+					]}
 					onAccessibilityAction={({ nativeEvent }) => {
 						if (nativeEvent.actionName === 'remove') remove()
+						if (nativeEvent.actionName === UNDO_ACTION.name) dispatch(removalUndone())
 					}}>
 					{noteText !== undefined && (
 						<AppText variant='callout' numberOfLines={2}>

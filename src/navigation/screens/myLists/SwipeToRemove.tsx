@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { StyleSheet } from 'react-native-unistyles'
@@ -20,7 +20,19 @@ interface Props {
 export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
 	const swipeable = useRef<SwipeableMethods>(null)
 	const [isSwiping, setIsSwiping] = useState(false)
-	useEffect(() => swipeable.current?.reset(), [itemId])
+	// Captured on release: by the end of the animation, `onRemove` may belong to another item.
+	const pendingRemoval = useRef<(() => void) | null>(null)
+
+	const finishRemoval = useCallback(() => {
+		const remove = pendingRemoval.current
+		pendingRemoval.current = null
+		remove?.()
+	}, [])
+
+	useEffect(() => {
+		swipeable.current?.reset()
+		return finishRemoval
+	}, [finishRemoval, itemId])
 
 	function beginTouch(): boolean {
 		setIsSwiping(false)
@@ -34,7 +46,9 @@ export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
 			overshootRight={false}
 			onSwipeableOpenStartDrag={() => setIsSwiping(true)}
 			onSwipeableClose={() => setIsSwiping(false)}
-			onSwipeableOpen={onRemove}
+			onSwipeableWillOpen={() => (pendingRemoval.current = onRemove)}
+			onSwipeableWillClose={() => (pendingRemoval.current = null)}
+			onSwipeableOpen={finishRemoval}
 			renderRightActions={() => (
 				<View aria-hidden style={styles.action}>
 					<AppText variant='label' color='onPrimary'>

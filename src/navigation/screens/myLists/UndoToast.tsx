@@ -1,8 +1,8 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { Toast } from '@/components/molecules/Toast'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectPendingUndo, selectSnapshot } from '@/store/savedTitles/savedTitles.selectors'
 import { removalUndone } from '@/store/savedTitles/savedTitles.slice'
@@ -22,9 +22,7 @@ export function UndoToast() {
 	const dispatch = useAppDispatch()
 	const message = useAppSelector(selectUndoMessage)
 
-	useEffect(() => {
-		if (message) AccessibilityInfo.announceForAccessibility(`${message}. Undo is available.`)
-	}, [message])
+	useAnnouncement(message && `${message}. Undo is available.`)
 
 	if (!message) return null
 	return (
