@@ -1,9 +1,11 @@
-import { listSavedTitles, selectRecord } from '../savedTitles/savedTitles.selectors'
+import {
+	listSavedTitles,
+	selectIsRecordWritable,
+	selectRecord
+} from '../savedTitles/savedTitles.selectors'
 import { type SavedTitle, titlesImported } from '../savedTitles/savedTitles.slice'
 import { listNewerFields, type RecordField } from '../savedTitles/titleRecord'
-import { selectIsKeyWritable } from '../storage/storage.slice'
 import { flushWrites } from '../storage/storage.thunks'
-import { getRecordKey } from '../storage/storageKeys'
 import type { AppThunk, RootState } from '../store'
 import { ImportError, parseExport, serializeExportParts } from './exportFile'
 
@@ -39,9 +41,7 @@ export const exportLists =
 	}
 
 function buildPreview(state: RootState, fileTitles: SavedTitle[]): ImportPreview {
-	const savedTitles = fileTitles.filter(({ title }) =>
-		selectIsKeyWritable(state, getRecordKey(title.id))
-	)
+	const savedTitles = fileTitles.filter(({ title }) => selectIsRecordWritable(state, title.id))
 	const countField = (field: RecordField): number =>
 		fileTitles.filter(({ record }) => record[field]).length
 	const changes = savedTitles.flatMap(({ title, record }) => {

@@ -2,6 +2,8 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import type { Title } from '@/api/title'
 
+import { selectIsKeyWritable, selectSnapshotStatus } from '../storage/storage.slice'
+import { getRecordKey } from '../storage/storageKeys'
 import type { RootState } from '../store'
 import type { PendingUndo, SavedTitle, SavedTitlesState } from './savedTitles.slice'
 import { getValue, listEntries } from './shardedMap'
@@ -13,6 +15,9 @@ const selectSnapshots = (state: RootState) => state.savedTitles.snapshots
 
 export const selectRecord = (state: RootState, titleId: string): TitleRecord | undefined =>
 	getValue(selectRecords(state), titleId)
+
+export const selectIsRecordWritable = (state: RootState, titleId: string): boolean =>
+	selectIsKeyWritable(state, getRecordKey(titleId))
 
 export const selectSnapshot = (state: RootState, titleId: string): Title | undefined =>
 	getValue(selectSnapshots(state), titleId)
@@ -48,7 +53,7 @@ export function listSavedTitles({ records, snapshots }: SavedTitlesState): Saved
 
 /** Returns null until the snapshots have loaded. */
 export function selectSavedPosterPaths(state: RootState): string[] | null {
-	if (state.storage.snapshotStatus !== 'ready') return null
+	if (selectSnapshotStatus(state) !== 'ready') return null
 	return listEntries(selectSnapshots(state))
 		.flatMap(([, title]) => [title.thumbnailUrl, title.posterUrl])
 		.filter(path => path !== null)

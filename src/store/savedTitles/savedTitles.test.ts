@@ -6,7 +6,7 @@ import { createMemoryStorage } from '../../../dev/storage/memoryStorage'
 import { flushWrites } from '../storage/storage.thunks'
 import { selectRecord, selectSnapshot, selectStars } from './savedTitles.selectors'
 import { fieldRemovedWithUndo, removalUndone } from './savedTitles.slice'
-import { refreshSnapshot, toggleListEntry, toggleRating } from './savedTitles.thunks'
+import { refreshSnapshot, saveNote, toggleListEntry, toggleRating } from './savedTitles.thunks'
 
 const heat = buildTitle()
 const savedAt = '2026-01-08T10:00:00.000Z'
@@ -36,6 +36,15 @@ test('choosing the current rating again clears it and its snapshot', async () =>
 	await store.dispatch(flushWrites())
 
 	expect([...storage.values.keys()]).toEqual(['formatVersion'])
+})
+
+test('saving an unchanged note keeps its date', async () => {
+	const note = { savedAt, text: 'Diner' }
+	const { store } = await launchWithRecord({ note })
+
+	await store.dispatch(saveNote(heat, 'Diner'))
+
+	expect(selectRecord(store.getState(), heat.id)).toEqual({ note })
 })
 
 test('undo restores the original date', async () => {

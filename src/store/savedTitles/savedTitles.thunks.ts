@@ -1,10 +1,14 @@
 import type { Title } from '@/api/title'
 
-import { selectIsKeyWritable, selectSnapshotStatus } from '../storage/storage.slice'
+import { selectSnapshotStatus } from '../storage/storage.slice'
 import { flushWrites } from '../storage/storage.thunks'
-import { getRecordKey } from '../storage/storageKeys'
 import type { AppThunk } from '../store'
-import { selectRecord, selectStars } from './savedTitles.selectors'
+import {
+	selectIsRecordWritable,
+	selectNote,
+	selectRecord,
+	selectStars
+} from './savedTitles.selectors'
 import { fieldRemoved, fieldsSaved, snapshotRefreshed } from './savedTitles.slice'
 import type { ListName, RecordField, TitleRecord } from './titleRecord'
 
@@ -23,7 +27,7 @@ const changeField =
 		content: FieldContent<Field> | null
 	): AppThunk<ChangeResult> =>
 	(dispatch, getState) => {
-		if (!selectIsKeyWritable(getState(), getRecordKey(title.id))) return 'refused'
+		if (!selectIsRecordWritable(getState(), title.id)) return 'refused'
 		if (content === null) {
 			dispatch(fieldRemoved({ titleId: title.id, field }))
 			return 'removed'
@@ -49,9 +53,12 @@ export const toggleRating =
 /** Blank `text` deletes the note. Resolves after the write, so that the editor can stay open. */
 export const saveNote =
 	(title: Title, text: string): AppThunk<Promise<'stored' | 'failed' | 'refused'>> =>
-	async dispatch => {
-		const result = dispatch(changeField(title, 'note', text.trim() === '' ? null : { text }))
-		if (result === 'refused') return result
+	async (dispatch, getState) => {
+		// Unchanged text keeps its date, which decides whether an imported note replaces it.
+		if (text !== selectNote(getState(), title.id)?.text) {
+			const result = dispatch(changeField(title, 'note', text.trim() === '' ? null : { text }))
+			if (result === 'refused') return result
+		}
 		return (await dispatch(flushWrites())) ? 'stored' : 'failed'
 	}
 

@@ -4,6 +4,7 @@ import { buildHeistCatalog } from '@/test/buildTitle'
 import { launchStore } from '@/test/launchStore'
 
 import { createMemoryStorage } from '../../../dev/storage/memoryStorage'
+import { applyImport } from '../backup/backup.thunks'
 import { selectRecord } from '../savedTitles/savedTitles.selectors'
 import { fieldRemovedWithUndo, removalUndone } from '../savedTitles/savedTitles.slice'
 import { saveNote, toggleListEntry, toggleRating } from '../savedTitles/savedTitles.thunks'
@@ -92,8 +93,17 @@ const commands = {
 		store.dispatch(toggleRating(title, stars))
 	},
 	writeNote({ store, model }, { title, text }) {
-		model.set(getKey(title, 'note'), text.trim() ? stamp({ text }) : undefined)
+		const key = getKey(title, 'note')
+		if (model.current.get(key)?.text !== text) {
+			model.set(key, text.trim() ? stamp({ text }) : undefined)
+		}
 		void store.dispatch(saveNote(title, text))
+	},
+	importRating({ store, model }, { title, stars, stepCount }) {
+		const key = getKey(title, 'rating')
+		const rating = { savedAt: new Date(Date.now() - stepCount * 5).toISOString(), stars }
+		if (rating.savedAt > (model.current.get(key)?.savedAt ?? '')) model.set(key, rating)
+		void store.dispatch(applyImport({ savedTitles: [{ title, record: { rating } }] }))
 	},
 	swipe({ store, model }, { title, field }) {
 		const key = getKey(title, field)

@@ -3,17 +3,26 @@ import { useNavigation } from '@react-navigation/native'
 import type { Title } from '@/api/title'
 import { ActionButton } from '@/components/molecules/ActionButton'
 import { useRecordChange } from '@/hooks/useRecordChange'
+import { useToast } from '@/hooks/useToast'
 import { useAppSelector } from '@/store/hooks'
-import { selectRecord } from '@/store/savedTitles/savedTitles.selectors'
-import { toggleListEntry } from '@/store/savedTitles/savedTitles.thunks'
+import { selectIsRecordWritable, selectRecord } from '@/store/savedTitles/savedTitles.selectors'
+import { REFUSED_CHANGE_MESSAGE, toggleListEntry } from '@/store/savedTitles/savedTitles.thunks'
 
 /** The Favorite, Watch Later and Note buttons. The parent lays them out in a row. */
 export function SaveActions({ title }: { title: Title }) {
 	const navigation = useNavigation()
 	const changeRecord = useRecordChange()
+	const { showToast } = useToast()
+	const isWritable = useAppSelector(state => selectIsRecordWritable(state, title.id))
 	const record = useAppSelector(state => selectRecord(state, title.id))
 	const isFavorite = record?.favorite !== undefined
 	const isInWatchLater = record?.watchLater !== undefined
+
+	function openNoteEditor() {
+		// The editor would open empty, and after a Retry its text would replace a note never shown.
+		if (isWritable) navigation.navigate('NoteEditor', { title })
+		else showToast({ message: REFUSED_CHANGE_MESSAGE })
+	}
 
 	return (
 		<>
@@ -35,7 +44,7 @@ export function SaveActions({ title }: { title: Title }) {
 				icon='editNote'
 				label='Note'
 				isActive={record?.note !== undefined}
-				onPress={() => navigation.navigate('NoteEditor', { title })}
+				onPress={openNoteEditor}
 			/>
 		</>
 	)

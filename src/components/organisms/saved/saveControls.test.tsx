@@ -67,3 +67,11 @@ test('a change to an unreadable record is refused with a message', async () => {
 	expect(screen.getByText(/^Not saved/)).toBeOnTheScreen()
 	expect(screen.getByRole('switch', { name: 'Favorite' })).not.toBeChecked()
 })
+
+test('the note editor does not open on an unreadable record', async () => {
+	const { press } = await renderDetail({ 'record:mv:949': '{' })
+
+	await press('button', 'Note')
+
+	expect(screen.queryByPlaceholderText(/Who recommended it/)).not.toBeOnTheScreen()
+})

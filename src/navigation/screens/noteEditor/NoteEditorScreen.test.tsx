@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { buildTitle } from '@/test/buildTitle'
 import { renderApp } from '@/test/renderApp'
@@ -52,6 +53,17 @@ test('text over the limit stays in the field and cannot be saved', async () => {
 
 	expect(screen.getByText('Too long by 3 characters.')).toBeOnTheScreen()
 	expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+})
+
+test('a screen reader hears once that the text is over the limit', async () => {
+	await renderEditor()
+
+	enterText('a'.repeat(2001))
+	enterText('a'.repeat(2002))
+
+	expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+		['The note is too long to save.']
+	])
 })
 
 test('blank text cannot replace a note', async () => {

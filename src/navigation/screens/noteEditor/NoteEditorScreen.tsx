@@ -9,6 +9,7 @@ import { Screen } from '@/components/atoms/Screen'
 import { TextField } from '@/components/atoms/TextField'
 import { PageHeader } from '@/components/molecules/PageHeader'
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { RootScreenProps } from '@/navigation/routes'
 import { MAX_NOTE_LENGTH } from '@/store/savedTitles/titleRecord'
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
@@ -25,6 +26,8 @@ export function NoteEditorScreen({ route }: RootScreenProps<'NoteEditor'>) {
 	const counter = [draft.characterCount, MAX_NOTE_LENGTH].map(count =>
 		count.toLocaleString('en-US')
 	)
+	// The visible length error has a count, which would be spoken again after every keystroke.
+	useAnnouncement(draft.isTooLong ? 'The note is too long to save.' : (draft.errorMessage ?? null))
 
 	return (
 		<Screen edges={['top', 'bottom']}>
@@ -45,7 +48,6 @@ export function NoteEditorScreen({ route }: RootScreenProps<'NoteEditor'>) {
 					<View style={styles.status}>
 						<AppText
 							variant='caption'
-							aria-live='polite'
 							color={draft.errorMessage ? 'danger' : 'textSecondary'}
 							maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
 							style={styles.message}>
