@@ -5,8 +5,8 @@ const SECTIONS: InfoSection[] = [
 		icon: 'movie',
 		heading: 'Movies and shows',
 		paragraphs: [
-			"The title facts and ratings of the starter catalog come from TMDB, IMDb and other public data. Each title's page names its sources.",
-			'Logline is not endorsed or certified by TMDB or IMDb.'
+			"Facts and ratings come from TMDB, IMDb, OMDb, JustWatch and other public data. Each title's page names its sources.",
+			'Logline is not endorsed or certified by any of them.'
 		]
 	},
 	{

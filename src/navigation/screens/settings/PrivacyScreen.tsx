@@ -14,7 +14,8 @@ const SECTIONS: InfoSection[] = [
 		icon: 'search',
 		heading: 'What our server receives',
 		paragraphs: [
-			'A search sends its words and filters. Posters are downloaded from our server, and opening a saved title while online asks for the latest details of that one title.',
+			'A search sends its words and filters. Exact mode sends them as you type, to suggest titles, and More like this sends the title you are viewing.',
+			'Posters are downloaded from our server. Opening a title from My Lists while online asks for the latest details of that one title.',
 			'Saving, rating, writing a note and browsing My Lists send nothing.',
 			'Requests carry no identifier. Like any server, ours sees your network address, but it logs no addresses, searches or titles.'
 		]

@@ -100,7 +100,7 @@ export function SettingsScreen() {
 				</SettingsGroup>
 				<SettingsGroup
 					title='Your data'
-					footer='Your lists, ratings and notes are stored only on this device, with no account and no tracking. Uninstalling Logline erases them, so export a copy first.'>
+					footer='Your lists, ratings and notes are stored only on this device, with no account and no tracking. Device backups leave them out and uninstalling Logline erases them, so export a copy.'>
 					<ExportRow disabled={!areListsLoaded} />
 					<ImportRow disabled={!areListsLoaded} />
 					<DeleteAllRow />
