@@ -20,7 +20,7 @@ export function createPreviewAdapters(options: PreviewOptions): Adapters {
 		apiBaseUrl,
 		network: createBrowserNetwork(network === 'online' && navigator.onLine),
 		splashScreen: { hide: async () => {} },
-		storage: createBrowserStorage(),
+		storage: createBrowserStorage(options.snapshotDelayMs),
 		files: createBrowserFiles(),
 		LinearGradient: SvgLinearGradient,
 		TrailerPlayer: FakeTrailerPlayer

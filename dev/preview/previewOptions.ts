@@ -7,6 +7,7 @@ export const previewOptionsSchema = z.object({
 	api: z.enum(['server', 'fake']).default('server'),
 	failure: z.enum(['timeout', '500', '429']).optional(),
 	delayMs: z.coerce.number().nonnegative().optional(),
+	snapshotDelayMs: z.coerce.number().nonnegative().optional(),
 	network: z.enum(['online', 'offline']).default('online'),
 	insetTop: insetSchema,
 	insetBottom: insetSchema,

@@ -146,6 +146,27 @@ test('settings', async ({ page, openApp, captureScreen }) => {
 	await captureScreen('settings-history-cleared')
 })
 
+test('lists loading', async ({ page, openApp, captureScreen }) => {
+	await seedStorage(page, storedValues)
+	await openApp({ snapshotDelayMs: 90_000 })
+	await openList(page, 'Favorites')
+	await expect(page.getByLabel('Loading your lists')).toBeVisible()
+	await captureScreen('lists-loading')
+})
+
+test('repair', async ({ page, openApp, captureScreen }) => {
+	const unreadableValues = { settings: '{', 'record:mv:1': '{', 'snapshot:mv:949': '{' }
+	await seedStorage(page, { ...storedValues, ...unreadableValues })
+	await openApp()
+	await openTab(page, 'Settings')
+	await captureScreen('settings-unreadable')
+	await pressButton(page, 'Repair saved data')
+	await captureScreen('settings-repair')
+	await pressButton(page, 'Repair')
+	await expect(page.getByText('Saved data repaired')).toBeVisible()
+	await captureScreen('settings-repaired')
+})
+
 for (const [name, values] of Object.entries<Record<string, string>>({
 	unreadable: { 'snapshot:mv:949': '{' },
 	'newer-format': { formatVersion: '2' },
