@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 import pytest
 
 from logline.catalog.tagging import tag_titles, tagger
+from logline.catalog.tagging.starter_labels import load_starter_titles
 from logline.taxonomy import POSTER_ICON_SUBJECTS
 from logline.titles.schemas import IndexedTitle
 
@@ -130,6 +131,24 @@ def test_given_labels_are_kept_and_missing_ones_are_added():
 
 def test_given_vibes_are_kept():
     assert tag_title(HEIST, vibes=["food"]).vibes == ["food"]
+
+
+@pytest.fixture
+def starter_show():
+    titles = load_starter_titles().values()
+    return next(title for title in titles if title.kind == "tv" and "Horror" in title.genres)
+
+
+def test_a_title_of_the_starter_catalog_takes_its_labels(starter_show):
+    title = tag_title("", ["Drama"], starter_show.id, name=starter_show.name)
+
+    assert (title.moods, title.vibes) == (starter_show.moods, starter_show.vibes)
+    assert title.poster_icon_name == starter_show.poster_icon_name
+    assert "Horror" in title.genres
+
+
+def test_another_title_with_a_starter_id_does_not_take_its_labels(starter_show):
+    assert tag_title("", ["Drama"], starter_show.id, name="Another Show").vibes == []
 
 
 def test_labelled_titles_need_no_model(monkeypatch):

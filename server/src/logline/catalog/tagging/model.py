@@ -7,17 +7,11 @@ from functools import cache
 import numpy as np
 from scipy.special import expit
 
-from logline.catalog.importers.native import read_starter_catalog
-from logline.catalog.record import TitleRecord
 from logline.catalog.tagging.classifier import Classifier, Features, Matrix, fit_classifier
-from logline.catalog.tagging.evidence import (
-    LABELS,
-    Evidence,
-    collect_evidence,
-    get_label_columns,
-)
+from logline.catalog.tagging.evidence import LABELS, Evidence, collect_evidence, get_label_columns
 from logline.catalog.tagging.mood_rules import MATURE_CERTIFICATIONS
 from logline.catalog.tagging.show_genres import INFERRED_GENRES
+from logline.catalog.tagging.starter_labels import load_starter_titles
 from logline.encoder import load_encoder
 from logline.taxonomy import Genre, Mood, Tag, Vibe
 from logline.titles.schemas import IndexedTitle
@@ -55,15 +49,7 @@ class LabelModels:
 
 @cache
 def load_label_models() -> LabelModels:
-    return fit_label_models(read_labelled_titles())
-
-
-def read_labelled_titles() -> list[IndexedTitle]:
-    records = (row for row in read_starter_catalog() if isinstance(row, TitleRecord))
-    return [IndexedTitle.model_validate(record.model_dump()) for record in records]
-
-
-def fit_label_models(labelled_titles: Sequence[IndexedTitle]) -> LabelModels:
+    labelled_titles = load_starter_titles().values()
     # Many imported titles have a synopsis alone, so each example also appears without its plot.
     synopses = [title.model_copy(update={"plot": ""}) for title in labelled_titles]
     titles = [*labelled_titles, *synopses]

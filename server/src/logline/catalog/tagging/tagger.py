@@ -11,6 +11,7 @@ from logline.catalog.tagging.icons import choose_icon_names
 from logline.catalog.tagging.model import load_label_models
 from logline.catalog.tagging.mood_rules import get_mood_threshold, is_mood_plausible
 from logline.catalog.tagging.show_genres import get_genre_thresholds, needs_genres
+from logline.catalog.tagging.starter_labels import copy_starter_labels
 from logline.taxonomy import Tag
 from logline.titles.schemas import IndexedTitle
 
@@ -27,6 +28,8 @@ def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:
         return titles
     copies = {row: titles[row].model_copy() for row in rows}
     incomplete_titles = list(copies.values())
+    for title in incomplete_titles:
+        copy_starter_labels(title)
     evidence = collect_evidence(incomplete_titles)
     # Genres come first, because some moods require or exclude them.
     _add_show_genres(incomplete_titles, evidence)
