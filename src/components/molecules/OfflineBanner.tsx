@@ -1,21 +1,27 @@
+import { useIsFocused } from '@react-navigation/native'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { selectIsOnline } from '@/store/connectivity/connectivity.slice'
 import { useAppSelector } from '@/store/hooks'
+
+const HEADING = "You're offline"
 
 /** Renders nothing while the device is online. */
 export function OfflineBanner({ message }: { message?: string }) {
 	const isOnline = useAppSelector(selectIsOnline)
+	// Covered screens have banners too.
+	useAnnouncement(useIsFocused() && !isOnline ? HEADING : null)
 	if (isOnline) return null
 	return (
-		<View role='alert' aria-live='polite' accessible style={styles.banner}>
+		<View role='alert' accessible style={styles.banner}>
 			<Icon name='wifiOff' size={20} color='onDangerSurface' />
 			<View style={styles.texts}>
 				<AppText variant='label' color='onDangerSurface'>
-					You're offline
+					{HEADING}
 				</AppText>
 				{message && (
 					<AppText variant='caption' color='onDangerSurface'>

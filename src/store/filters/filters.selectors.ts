@@ -55,7 +55,8 @@ export function hasTitleFilters(filters: Filters): boolean {
 	return listTitleFilters(filters).length > 0
 }
 
-function listActiveFilters(filters: Filters, defaultDepth: Depth): ActiveFilter[] {
+/** Every filter that differs from its default. */
+export function listActiveFilters(filters: Filters, defaultDepth: Depth): ActiveFilter[] {
 	const candidates: (ActiveFilter | false)[] = [
 		...listTitleFilters(filters),
 		filters.excludeRated && { label: 'Not rated by me', removal: { excludeRated: false } },
@@ -71,7 +72,6 @@ function listActiveFilters(filters: Filters, defaultDepth: Depth): ActiveFilter[
 	return candidates.filter(candidate => candidate !== false)
 }
 
-/** Every filter that differs from its default. */
 export const selectActiveFilters = createSelector(
 	[selectFilters, selectDefaultDepth],
 	listActiveFilters

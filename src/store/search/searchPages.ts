@@ -3,7 +3,7 @@ import type { Title } from '@/api/title'
 
 import type { SearchParameters } from './searchQuery'
 
-export const PAGE_SIZE = 20
+const PAGE_SIZE = 20
 const MAX_POOL_SIZE = 1000
 
 export interface SearchResult {

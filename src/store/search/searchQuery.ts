@@ -1,5 +1,5 @@
 import type { FilterSet, QuickPick, SearchMode } from '@/api/filters'
-import { isGenre, isVibe } from '@/api/taxonomy'
+import { isGenre, isVibe, type Genre } from '@/api/taxonomy'
 import type { Title } from '@/api/title'
 
 import type { Filters } from '../filters/filters.slice'
@@ -56,10 +56,20 @@ function mergeValues<Value>(first: readonly Value[], second: readonly Value[]): 
 	return [...new Set([...first, ...second])]
 }
 
-export function buildSearchParameters(
-	query: SearchQuery,
-	{ excludeRated: _excludeRated, ...filters }: Filters
-): SearchParameters {
+function listPickedGenres(query: SearchQuery): Genre[] {
+	if (query.kind !== 'quickPicks') return []
+	return query.picks.flatMap(({ kind, value }) => (kind === 'genre' && isGenre(value) ? value : []))
+}
+
+/** A picked genre overrides its exclusion; otherwise no title could match. */
+export function omitOverriddenFilters(query: SearchQuery, filters: Filters): Filters {
+	const pickedGenres = listPickedGenres(query)
+	const genreExclude = filters.genreExclude.filter(genre => !pickedGenres.includes(genre))
+	return { ...filters, genreExclude }
+}
+
+export function buildSearchParameters(query: SearchQuery, userFilters: Filters): SearchParameters {
+	const { excludeRated: _excludeRated, ...filters } = omitOverriddenFilters(query, userFilters)
 	switch (query.kind) {
 		case 'text':
 			return { mode: query.mode, text: query.text, filters }
@@ -73,17 +83,11 @@ export function buildSearchParameters(
 		}
 		case 'quickPicks': {
 			const labels = query.picks.filter(pick => pick.kind !== 'genre').map(pick => pick.value)
-			const pickedGenres = query.picks.filter(pick => pick.kind === 'genre').map(pick => pick.value)
-			const genres = pickedGenres.filter(isGenre)
+			const genres = listPickedGenres(query)
 			return {
 				mode: 'meaning',
-				text: (labels.length > 0 ? labels : pickedGenres).join(', '),
-				filters: {
-					...filters,
-					genreInclude: mergeValues(filters.genreInclude, genres),
-					// A picked genre overrides its exclusion; otherwise no title could match.
-					genreExclude: filters.genreExclude.filter(genre => !genres.includes(genre))
-				}
+				text: (labels.length > 0 ? labels : genres).join(', '),
+				filters: { ...filters, genreInclude: mergeValues(filters.genreInclude, genres) }
 			}
 		}
 	}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { renderApp } from '@/test/renderApp'
 import { spyOnSearchApi } from '@/test/spyOnSearchApi'
@@ -34,6 +35,14 @@ test('picking a mood adds its chip and advances to the genres', async () => {
 
 	expect(screen.getByRole('button', { name: 'Remove Cozy' })).toBeOnTheScreen()
 	expect(screen.getByText('Add a genre')).toBeOnTheScreen()
+})
+
+test('a screen reader announces the next step', async () => {
+	const { pickOption } = await renderQuickPicks()
+
+	await pickOption('Cozy')
+
+	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Add a genre')
 })
 
 test('the vibes start with those that suit the mood', async () => {

@@ -11,6 +11,7 @@ import { RemovableChip } from '@/components/atoms/RemovableChip'
 import { Screen } from '@/components/atoms/Screen'
 import { ActionBar } from '@/components/molecules/ActionBar'
 import { OfflineBanner } from '@/components/molecules/OfflineBanner'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { RootScreenProps } from '@/navigation/routes'
 import { selectIsOnline } from '@/store/connectivity/connectivity.slice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
@@ -35,6 +36,7 @@ export function QuickPicksScreen({ navigation, route }: RootScreenProps<'QuickPi
 	)
 	const step = QUICK_PICK_STEPS[stepIndex] ?? QUICK_PICK_STEPS[0]
 	const nextStep = QUICK_PICK_STEPS[stepIndex + 1]
+	useAnnouncement(step.heading)
 
 	// The Back button, Android Back and the iOS edge swipe all remove the last pick first.
 	usePreventRemove(picks.length > 0, ({ data: { action } }) => {
@@ -68,7 +70,6 @@ export function QuickPicksScreen({ navigation, route }: RootScreenProps<'QuickPi
 					<AppText
 						variant='caption'
 						color='textSecondary'
-						aria-live='polite'
 						maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
 						style={styles.stepCount}>
 						Step {stepIndex + 1} of {QUICK_PICK_STEPS.length}

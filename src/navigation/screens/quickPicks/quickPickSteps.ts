@@ -1,6 +1,6 @@
 import type { QuickPick } from '@/api/filters'
 
-export interface QuickPickStep {
+interface QuickPickStep {
 	kind: QuickPick['kind']
 	name: string
 	heading: string

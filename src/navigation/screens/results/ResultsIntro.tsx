@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import type { Title } from '@/api/title'
 import { AppText } from '@/components/atoms/AppText'
 import { TitleShortcut } from '@/components/molecules/TitleShortcut'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { SearchQuery } from '@/store/search/searchQuery'
 import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 import { formatTag } from '@/utils/format'
@@ -33,6 +34,7 @@ export function ResultsIntro({ query, search, onOpenTitle }: Props) {
 	const { fontScale } = useWindowDimensions()
 	const heading = getHeading(query)
 	const hasRows = search.status === 'ready'
+	useAnnouncement(hasRows ? formatMatchCount(search) : null)
 	return (
 		<View style={styles.intro}>
 			{heading && (
@@ -50,7 +52,7 @@ export function ResultsIntro({ query, search, onOpenTitle }: Props) {
 			))}
 			{(hasRows || search.status === 'loading') && (
 				<View style={styles.summary}>
-					<AppText variant='caption' color='textSecondary' aria-live='polite'>
+					<AppText variant='caption' color='textSecondary'>
 						{hasRows ? formatMatchCount(search) : 'Searching…'}
 					</AppText>
 					{hasRows && fontScale < STACKED_LAYOUT_FONT_SCALE && (

@@ -8,7 +8,7 @@ import type { Title } from '@/api/title'
 import { Screen } from '@/components/atoms/Screen'
 import { OfflineBanner } from '@/components/molecules/OfflineBanner'
 import type { ResultsParams, RootStackParamList, SearchStackParamList } from '@/navigation/routes'
-import { getQueryMode, getTypedText, switchQueryMode } from '@/store/search/searchQuery'
+import { getQueryMode, getTypedText } from '@/store/search/searchQuery'
 
 import { ResultsHeader } from './ResultsHeader'
 import { ResultsIntro } from './ResultsIntro'
@@ -54,11 +54,7 @@ export function ResultsScreen({ route }: { route: RouteProp<ParamList, RouteName
 				onSubmit={submitText}
 				onBack={() => navigation.goBack()}
 			/>
-			<ResultsToolbar
-				params={route.params}
-				inferredFilters={search.inferredFilters}
-				onChangeParams={changeParams}
-			/>
+			<ResultsToolbar params={route.params} search={search} onChangeParams={changeParams} />
 			<OfflineBanner />
 			{search.status === 'ready' ? (
 				<ResultsList
@@ -74,11 +70,7 @@ export function ResultsScreen({ route }: { route: RouteProp<ParamList, RouteName
 					{search.status === 'loading' ? (
 						<ResultsSkeleton />
 					) : (
-						<ResultsMessage
-							search={search}
-							mode={mode}
-							onSwitchMode={() => changeParams({ query: switchQueryMode(query) })}
-						/>
+						<ResultsMessage params={route.params} search={search} onChangeParams={changeParams} />
 					)}
 				</>
 			)}

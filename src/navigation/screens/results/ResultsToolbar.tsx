@@ -2,31 +2,35 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import { SORT_OPTIONS } from '@/api/filters'
-import type { InferredFilter } from '@/api/searchApi'
 import { Chip } from '@/components/atoms/Chip'
 import { ChipScroller } from '@/components/atoms/ChipScroller'
 import { RemovableChip } from '@/components/atoms/RemovableChip'
 import { ActiveFilterChips } from '@/components/organisms/ActiveFilterChips'
 import { OptionMenu } from '@/components/organisms/OptionMenu'
 import type { ResultsParams } from '@/navigation/routes'
-import { selectActiveFilters } from '@/store/filters/filters.selectors'
-import { filtersChanged, selectFilters } from '@/store/filters/filters.slice'
+import { listActiveFilters } from '@/store/filters/filters.selectors'
+import { filtersChanged } from '@/store/filters/filters.slice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { getQueryMode, switchQueryMode } from '@/store/search/searchQuery'
+import { selectDefaultDepth } from '@/store/settings/settings.slice'
 import { capitalize, formatTag } from '@/utils/format'
+
+import type { SearchResults } from './useSearchResults'
 
 interface Props {
 	params: ResultsParams
-	inferredFilters: readonly InferredFilter[]
+	search: SearchResults
 	onChangeParams: (params: ResultsParams) => void
 }
 
 /** The sort order, and one removable chip for everything that narrows the search. */
-export function ResultsToolbar({ params, inferredFilters, onChangeParams }: Props) {
+export function ResultsToolbar({ params, search, onChangeParams }: Props) {
 	const { query, disabledInferredFilters = [] } = params
 	const dispatch = useAppDispatch()
-	const { sort } = useAppSelector(selectFilters)
-	const activeFilters = useAppSelector(selectActiveFilters)
+	const defaultDepth = useAppSelector(selectDefaultDepth)
+	const { sort } = search.filters
+	// The sort order has a chip of its own.
+	const activeFilters = listActiveFilters({ ...search.filters, sort: 'relevance' }, defaultDepth)
 	const [isSortMenuVisible, setIsSortMenuVisible] = useState(false)
 
 	return (
@@ -56,7 +60,7 @@ export function ResultsToolbar({ params, inferredFilters, onChangeParams }: Prop
 							}
 						/>
 					))}
-				{inferredFilters.map(({ key, label }) => (
+				{search.inferredFilters.map(({ key, label }) => (
 					<RemovableChip
 						key={key}
 						label={label}
@@ -65,9 +69,7 @@ export function ResultsToolbar({ params, inferredFilters, onChangeParams }: Prop
 						}
 					/>
 				))}
-				<ActiveFilterChips
-					activeFilters={activeFilters.filter(({ removal }) => !('sort' in removal))}
-				/>
+				<ActiveFilterChips activeFilters={activeFilters} />
 			</ChipScroller>
 			<OptionMenu
 				isVisible={isSortMenuVisible}

@@ -9,10 +9,12 @@ import { selectFilters } from '@/store/filters/filters.slice'
 import { useAppSelector } from '@/store/hooks'
 import { useSearchTitlesInfiniteQuery } from '@/store/search/search.api'
 import type { SearchPage, SearchResult } from '@/store/search/searchPages'
-import { buildSearchParameters } from '@/store/search/searchQuery'
+import { buildSearchParameters, omitOverriddenFilters } from '@/store/search/searchQuery'
+
+import { useInferredFilters } from './useInferredFilters'
 
 /** `idle` means that there is nothing to search for. */
-export type SearchStatus = 'idle' | 'loading' | 'failed' | 'empty' | 'ready'
+type SearchStatus = 'idle' | 'loading' | 'failed' | 'empty' | 'ready'
 
 export type SearchResults = ReturnType<typeof useSearchResults>
 
@@ -27,7 +29,8 @@ function mergePages(pages: readonly SearchPage[]): SearchResult[] {
 	return [...new Map(results.map(result => [result.title.id, result])).values()]
 }
 
-export function useSearchResults({ query, disabledInferredFilters }: ResultsParams) {
+export function useSearchResults(params: ResultsParams) {
+	const { query, disabledInferredFilters } = params
 	const filters = useAppSelector(selectFilters)
 	const isOnline = useAppSelector(selectIsOnline)
 	const parameters = useMemo(
@@ -47,6 +50,7 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	)
 	const firstPage = currentData?.pages[0]
 	const lastPage = currentData?.pages[currentData.pages.length - 1]
+	const inferredFilters = useInferredFilters(params, firstPage?.inferredFilters)
 	const hasCatalogChanged = firstPage?.catalogVersion !== lastPage?.catalogVersion
 	const isLastPageHidden = !lastPage?.results.some(({ title }) => isTitleVisible(title))
 	const isSettled = !isFetching && !isError
@@ -88,6 +92,8 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 	return {
 		status: getStatus(),
 		results,
+		/** The user's filters that apply to this query. */
+		filters: omitOverriddenFilters(query, filters),
 		hiddenCount,
 		matchCount: totalCount === null ? results.length : totalCount - hiddenCount,
 		/** True while `matchCount` is only a lower bound, as in Exact mode before the last page. */
@@ -95,7 +101,7 @@ export function useSearchResults({ query, disabledInferredFilters }: ResultsPara
 		// A mood or a vibe that equals the name of a title is not a request for that title.
 		titleMatches:
 			query.kind === 'text' ? (firstPage?.titleMatches.filter(isTitleVisible) ?? []) : [],
-		inferredFilters: firstPage?.inferredFilters ?? [],
+		inferredFilters,
 		/** Changes when the list starts over and must scroll to its top. */
 		listKey: JSON.stringify([parameters, firstPage?.catalogVersion]),
 		hasNextPage,
