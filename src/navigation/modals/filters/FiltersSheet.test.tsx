@@ -127,6 +127,14 @@ test('a reversed year range disables Apply and shows a message', async () => {
 	expect(screen.getByRole('alert')).toHaveTextContent("The start year can't be after the end year")
 })
 
+test('the action bar says why Apply is disabled', async () => {
+	await renderFilters()
+
+	fireEvent.changeText(screen.getByLabelText('From year'), '1800')
+
+	expect(screen.getByText('Check the years to apply')).toBeOnTheScreen()
+})
+
 test('an incomplete year becomes an error only when its field loses focus', async () => {
 	await renderFilters()
 	const field = screen.getByLabelText('From year')

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles'
 
 import { DEPTHS, formatDepth, SORT_OPTIONS } from '@/api/filters'
 import { CERTIFICATIONS } from '@/api/taxonomy'
+import { AppText } from '@/components/atoms/AppText'
 import { ActionBar } from '@/components/molecules/ActionBar'
 import { SectionHeader } from '@/components/molecules/SectionHeader'
 import { SegmentedControl } from '@/components/molecules/SegmentedControl'
@@ -155,8 +156,14 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 			<KeyboardStickyView offset={{ opened: Math.max(insets.bottom - spacing.md, 0) }}>
 				<ActionBar
 					primaryAction={{ label: 'Apply', disabled: yearError !== null, onPress: applyDraft }}
-					secondaryAction={{ label: 'Reset', onPress: resetDraft }}
-				/>
+					secondaryAction={{ label: 'Reset', onPress: resetDraft }}>
+					{/* The fields and their error may be scrolled out of view. */}
+					{yearError && (
+						<AppText variant='caption' color='textSecondary' style={styles.applyHint}>
+							Check the years to apply
+						</AppText>
+					)}
+				</ActionBar>
 			</KeyboardStickyView>
 		</BottomSheet>
 	)
@@ -164,5 +171,6 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 
 const styles = StyleSheet.create(theme => ({
 	sections: { gap: theme.spacing.sm, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+	applyHint: { paddingHorizontal: theme.spacing.lg, textAlign: 'right' },
 	checkboxes: { gap: theme.spacing.sm, paddingTop: theme.spacing.md }
 }))

@@ -10,14 +10,7 @@ import { SectionHeader } from '@/components/molecules/SectionHeader'
 import { ChipGroup } from './ChipGroup'
 import { useCollapsibleOptions } from './useCollapsibleOptions'
 
-const FEATURED_VIBES: Vibe[] = [
-	'heist',
-	'time loop',
-	'found family',
-	'revenge',
-	'whodunit',
-	'coming of age'
-]
+const FEATURED_VIBES: Vibe[] = ['heist', 'time loop', 'found family']
 
 /** Makes "rom com", "Rom-Com" and "romcom" equal. */
 function normalizeName(text: string): string {
