@@ -7,7 +7,7 @@ import { getResultRows, submitQuery } from './search'
 /** A title with data for every section of Title Detail. */
 export const completeTitle = buildTitle({
 	synopsis:
-		'A master thief plans one last bank job while the detective hunting him lets his own life fall apart. Each knows that only one of them will walk away.',
+		'A disciplined crew robs its way across Los Angeles, trailed by a lieutenant who is better at his work than at his marriage. The two leaders meet once, over coffee.',
 	genres: ['Crime', 'Drama', 'Action'],
 	moods: ['tense'],
 	vibes: ['heist', 'cat and mouse', 'one last job'],

@@ -6,7 +6,7 @@ export function buildTitle(overrides: Partial<Title> = {}): Title {
 		kind: 'movie',
 		name: 'Heat',
 		year: 1995,
-		synopsis: 'A master thief plans one last bank job while a detective closes in.',
+		synopsis: 'A master thief and his crew rob a bank, with a detective close behind.',
 		genres: ['Crime', 'Drama'],
 		vibes: ['heist'],
 		certification: 'R',

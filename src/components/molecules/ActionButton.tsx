@@ -15,7 +15,7 @@ interface Props {
 	role?: 'button' | 'switch'
 }
 
-/** An icon above its label, for a row of equal actions. */
+/** An icon above its label, for a row of actions. */
 export function ActionButton({ icon, label, onPress, isActive = false, role = 'button' }: Props) {
 	const color = isActive ? 'accent' : 'text'
 	return (
@@ -39,7 +39,9 @@ export function ActionButton({ icon, label, onPress, isActive = false, role = 'b
 
 const styles = StyleSheet.create(theme => ({
 	button: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
+		minWidth: theme.sizes.touchTarget,
 		alignItems: 'center',
 		gap: theme.spacing.xs,
 		paddingVertical: theme.spacing.sm

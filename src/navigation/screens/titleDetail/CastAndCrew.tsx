@@ -10,7 +10,7 @@ const CREDIT_WIDTH = 80
 const AVATAR_SIZE = 60
 
 /** The first letters of the first and last name. Suffixes such as "Jr." are not names. */
-export function getInitials(person: string): string {
+function getInitials(person: string): string {
 	const names = person
 		.replace(/,? (Jr|Sr|II|III)\.?$/, '')
 		.split(/\s+/)

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { ScreenStackItem } from 'react-native-screens'
 import { buildTitle } from '@/test/buildTitle'
@@ -11,6 +11,7 @@ function setWindow(dimensions) {
 	Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...dimensions } })
 }
 
+beforeEach(() => jest.useFakeTimers())
 beforeEach(() => setWindow({}))
 
 test("shows a movie's facts and synopsis", async () => {
@@ -90,6 +91,24 @@ test('a vibe chip searches for its vibe', async () => {
 	await user.press(screen.getByRole('button', { name: 'Search for heist' }))
 
 	expect(await screen.findByText('Reservoir Dogs')).toBeOnTheScreen()
+})
+
+test('a vibe chip spells its vibe as the Filters sheet does', async () => {
+	await renderTitleDetail({ vibes: ['world war ii'] })
+
+	expect(screen.getByText('World War II')).toBeOnTheScreen()
+})
+
+test('a double tap on "More like this" opens one list', async () => {
+	await renderTitleDetail()
+	const button = screen.getByRole('button', { name: 'More like this' })
+
+	await act(async () => {
+		fireEvent.press(button)
+		fireEvent.press(button)
+	})
+
+	expect(screen.getAllByTestId('results-screen', { includeHiddenElements: true })).toHaveLength(1)
 })
 
 test('Back leaves the screen', async () => {

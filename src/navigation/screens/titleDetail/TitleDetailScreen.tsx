@@ -66,7 +66,7 @@ export function TitleDetailScreen({ navigation, route }: RootScreenProps<'TitleD
 									icon='wand'
 									label='More like this'
 									onPress={() =>
-										navigation.push('RelatedResults', { query: { kind: 'similar', title } })
+										navigation.navigate('RelatedResults', { query: { kind: 'similar', title } })
 									}
 								/>
 							</View>
@@ -74,7 +74,7 @@ export function TitleDetailScreen({ navigation, route }: RootScreenProps<'TitleD
 							<VibeChips
 								vibes={title.vibes}
 								onPress={vibe =>
-									navigation.push('RelatedResults', { query: { kind: 'vibe', vibe } })
+									navigation.navigate('RelatedResults', { query: { kind: 'vibe', vibe } })
 								}
 							/>
 							<UserRating title={title} />

@@ -21,6 +21,8 @@ function queryPlayer() {
 	return screen.queryByTestId('trailer-player', { includeHiddenElements: true })
 }
 
+beforeEach(() => jest.useFakeTimers())
+
 test('asks before mounting the player for the first time', async () => {
 	const { pressButton } = await renderTrailer()
 

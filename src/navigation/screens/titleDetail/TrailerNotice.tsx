@@ -4,6 +4,7 @@ import type { IconName } from '@/assets/icons/icons'
 import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
 import { Icon } from '@/components/atoms/Icon'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 interface TrailerNoticeProps {
 	icon: IconName
@@ -11,8 +12,9 @@ interface TrailerNoticeProps {
 	action?: { label: string; onPress(): void }
 }
 
-/** Takes the trailer's place when it cannot play. */
+/** Replaces the trailer when it cannot play. */
 export function TrailerNotice({ icon, message, action }: TrailerNoticeProps) {
+	useAnnouncement(message)
 	return (
 		<View style={styles.notice}>
 			<View accessible role='alert' style={styles.messageRow}>

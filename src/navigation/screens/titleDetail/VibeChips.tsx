@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Chip } from '@/components/atoms/Chip'
-import { capitalize } from '@/utils/format'
+import { formatTag } from '@/utils/format'
 
 interface VibeChipsProps {
 	vibes: string[]
@@ -15,7 +15,7 @@ export function VibeChips({ vibes, onPress }: VibeChipsProps) {
 			{vibes.map(vibe => (
 				<Chip
 					key={vibe}
-					label={capitalize(vibe)}
+					label={formatTag(vibe)}
 					accessibilityLabel={`Search for ${vibe}`}
 					onPress={() => onPress(vibe)}
 				/>

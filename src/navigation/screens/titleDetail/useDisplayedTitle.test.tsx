@@ -27,6 +27,8 @@ async function openFromLists(adapters) {
 	return user
 }
 
+beforeEach(() => jest.useFakeTimers())
+
 test('makes no request when opened from search results', async () => {
 	const searchApi = createSearchApi()
 

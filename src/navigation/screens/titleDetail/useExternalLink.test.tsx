@@ -11,6 +11,8 @@ async function pressStoreLink(url = store.url) {
 	return user
 }
 
+beforeEach(() => jest.useFakeTimers())
+
 test('names the host before opening a link', async () => {
 	await pressStoreLink()
 
