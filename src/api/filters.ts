@@ -20,7 +20,7 @@ export type QuickPick = z.output<typeof quickPickSchema>
 export type FilterSet = Required<Omit<components['schemas']['FilterSet'], 'moods' | 'depth'>> & {
 	depth: Depth
 }
-export type SortOrder = FilterSet['sort']
+type SortOrder = FilterSet['sort']
 
 export const DEFAULT_FILTERS: FilterSet = {
 	type: 'both',

@@ -40,7 +40,7 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
 	Name
 >
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
 	BottomTabScreenProps<TabParamList, Name>,
 	RootScreenProps<'Tabs'>
 >

@@ -16,7 +16,7 @@ interface Props extends Omit<TextFieldProps, 'isBare' | 'onFocus' | 'ref' | 'sty
 
 export function SearchField({ label, onSubmit, trailing, hasError = false, ...props }: Props) {
 	const inputRef = useRef<TextInput>(null)
-	// Until the first edit, text that the field opened with gets the clear button's width.
+	// The clear button appears on the first focus, which leaves more width for the initial text.
 	const [wasFocused, setWasFocused] = useState(false)
 
 	function clearText() {

@@ -6,7 +6,7 @@ import { FadeInImage } from './FadeInImage'
 import { PosterArt } from './PosterArt'
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './shapes'
 
-export interface PosterProps {
+interface PosterProps {
 	title: Title
 	width: number
 	/** `large` shows the thumbnail until the full-size image has loaded. */
@@ -16,7 +16,7 @@ export interface PosterProps {
 	style?: StyleProp<ViewStyle>
 }
 
-export function getPosterHeight(width: number): number {
+function getPosterHeight(width: number): number {
 	return (width * CANVAS_HEIGHT) / CANVAS_WIDTH
 }
 

@@ -8,7 +8,7 @@ export interface NameLayout {
 
 /** The area of the canvas that holds the name. */
 export const NAME_BOX = { width: 172, height: 66 }
-export const MIN_FONT_SIZE = 13
+const MIN_FONT_SIZE = 13
 
 const MAX_LINE_COUNT = 4
 /** A further line must enlarge the text by this factor to be worth the break. */

@@ -18,7 +18,7 @@ export function drawRectangle(x: number, y: number, width: number, height: numbe
 	return `M${x} ${y}h${width}v${height}h${-width}Z`
 }
 
-export function drawPolygon(...points: Point[]): string {
+function drawPolygon(...points: Point[]): string {
 	return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`
 }
 
