@@ -12,7 +12,8 @@ import {
 	pickImportFile,
 	readStorage,
 	seedStorage,
-	swipeRow
+	swipeRow,
+	toggleSwitch
 } from './support/lists'
 import { pressButton, selectRadio } from './support/search'
 
@@ -85,6 +86,24 @@ test('a row opens on a tap that follows a short drag', async ({ page }) => {
 	await getRow(page, 'Heat').click()
 
 	await expect(page.getByTestId('title-detail')).toBeVisible()
+})
+
+test.describe('with large text', () => {
+	test.use({ fontScale: 2 })
+
+	test('"Pick for me" does not move the tabs', async ({ page }) => {
+		const tab = page.getByRole('tab', { name: 'Watch Later' })
+		await openList(page, 'Favorites')
+		await getRow(page, 'Heat').click()
+		await toggleSwitch(page, 'Watch Later')
+		await pressButton(page, 'Back')
+		const initialBox = await tab.boundingBox()
+
+		await tab.click()
+		await page.getByRole('button', { name: 'Pick for me' }).waitFor()
+
+		expect(await tab.boundingBox()).toEqual(initialBox)
+	})
 })
 
 test('export, delete all and import restore every record offline', async ({ page }) => {

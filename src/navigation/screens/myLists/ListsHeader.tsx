@@ -1,5 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
@@ -10,7 +10,12 @@ import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
 import { LIST_TABS } from './listTabs'
 import { RandomPicker } from './RandomPicker'
 
+/** In points at a font scale of 1. Below it, the tabs form two rows: scrolling could hide one. */
+const MIN_WIDTH_FOR_ONE_ROW = 300
+
 export function ListsHeader({ state, navigation }: MaterialTopTabBarProps) {
+	const { width, fontScale } = useWindowDimensions()
+	const isOneRow = width / Math.min(fontScale, COMPACT_MAX_FONT_SCALE) >= MIN_WIDTH_FOR_ONE_ROW
 	const activeField = RECORD_FIELDS[state.index]
 	return (
 		<View style={styles.header}>
@@ -27,7 +32,7 @@ export function ListsHeader({ state, navigation }: MaterialTopTabBarProps) {
 						role='tab'
 						aria-selected={field === activeField}
 						onPress={() => navigation.navigate(field)}
-						style={styles.tab}>
+						style={styles.tab(isOneRow)}>
 						<AppText
 							color={field === activeField ? 'text' : 'textSecondary'}
 							maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
@@ -46,22 +51,20 @@ const styles = StyleSheet.create(theme => ({
 	header: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.sm },
 	titleRow: {
 		flexDirection: 'row',
-		flexWrap: 'wrap',
 		alignItems: 'center',
-		alignContent: 'center',
 		justifyContent: 'space-between',
 		columnGap: theme.spacing.sm,
 		minHeight: theme.sizes.control
 	},
-	// With large text the tabs wrap, because a scrolling row could hide a whole tab.
 	tabs: { flexDirection: 'row', flexWrap: 'wrap' },
-	tab: {
+	tab: (isOneRow: boolean) => ({
 		flexGrow: 1,
+		flexBasis: isOneRow ? 'auto' : '50%',
 		alignItems: 'center',
 		justifyContent: 'center',
 		minHeight: theme.sizes.control,
 		paddingHorizontal: theme.spacing.xs
-	},
+	}),
 	label: { fontFamily: theme.fonts.medium, fontSize: 15 },
 	underline: (isActive: boolean) => ({
 		position: 'absolute',

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import type { Title } from '@/api/title'
 import { AppText } from '@/components/atoms/AppText'
 import { Button } from '@/components/atoms/Button'
+import { IconButton } from '@/components/atoms/IconButton'
 import { Poster } from '@/components/molecules/poster/Poster'
 import { TitleFacts } from '@/components/molecules/TitleFacts'
 import { DialogFrame } from '@/components/organisms/DialogFrame'
@@ -16,6 +17,9 @@ import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 
 import { useSavedTitles } from './useSavedTitles'
 
+/** In points at a font scale of 1. Below it, the label would not fit beside the screen's title. */
+const MIN_WIDTH_FOR_LABEL = 310
+
 function pickRandomTitle(titles: Title[]): Title | null {
 	return titles[Math.floor(Math.random() * titles.length)] ?? null
 }
@@ -23,7 +27,8 @@ function pickRandomTitle(titles: Title[]): Title | null {
 /** "Pick for me": suggests a random title from Watch Later. */
 export function RandomPicker() {
 	const navigation = useNavigation()
-	const hasPoster = useWindowDimensions().fontScale < STACKED_LAYOUT_FONT_SCALE
+	const { width, fontScale } = useWindowDimensions()
+	const hasPoster = fontScale < STACKED_LAYOUT_FONT_SCALE
 	const isLoaded = useAppSelector(selectSnapshotStatus) === 'ready'
 	const titles = useSavedTitles('watchLater').map(({ title }) => title)
 	const [pickedTitle, setPickedTitle] = useState<Title | null>(null)
@@ -41,13 +46,17 @@ export function RandomPicker() {
 
 	return (
 		<>
-			<Button
-				label='Pick for me'
-				icon='shuffle'
-				variant='secondary'
-				size='small'
-				onPress={pickTitle}
-			/>
+			{width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
+				<Button
+					label='Pick for me'
+					icon='shuffle'
+					variant='secondary'
+					size='small'
+					onPress={pickTitle}
+				/>
+			) : (
+				<IconButton label='Pick for me' icon='shuffle' onPress={pickTitle} />
+			)}
 			{pickedTitle && (
 				<DialogFrame isVisible title='How about this one?' onDismiss={close}>
 					<View style={styles.pick}>

@@ -15,7 +15,7 @@ function describeRepair(unreadableKeys: string[]): string {
 	return [
 		unreadableKeys.includes(SETTINGS_KEY) && 'Your settings will be saved again, as they are now.',
 		recordCount > 0 &&
-			`You can save, rate and write a note again on ${formatCount(recordCount, 'title')} that your lists can't show.`,
+			`Saving will work again for ${formatCount(recordCount, 'title')} missing from your lists.`,
 		snapshotCount > 0 &&
 			`Missing details of ${formatCount(snapshotCount, 'title')} will return when opened online.`,
 		'A copy of the unreadable data stays on this device. Nothing else changes.'
