@@ -7,7 +7,8 @@ LARGE_CAST = f"{CAST}\nCy Reed\nDi Stone\nEd Vale"
 
 
 def create_identity(record_id, source, name="Night Ferry", year=1990, **fields):
-    defaults = {"title_id": None, "kind": "movie", "imdb_id": None, "cast_names": ""}
+    defaults = {"title_id": None, "kind": "movie", "imdb_id": None}
+    defaults |= {"cast_names": "", "alternate_names": ""}
     return Identity(id=record_id, source=source, name=name, year=year, **defaults | fields)
 
 
@@ -22,6 +23,12 @@ def are_merged(first_fields, second_fields):
     ("first_fields", "second_fields"),
     [
         ({"imdb_id": "tt1"}, {"imdb_id": "tt1", "name": "Le Bac de nuit"}),
+        ({"alternate_names": "Nachtfähre\nLe Bac de nuit"}, {"name": "Le bac de nuit"}),
+        ({"name": "Le Bac de nuit"}, {"alternate_names": "Le Bac de nuit"}),
+        (
+            {"cast_names": CAST, "alternate_names": "Le Bac de nuit"},
+            {"cast_names": CAST, "name": "Le Bac de nuit", "year": 1989},
+        ),
         ({"name": "Salt & Café"}, {"name": "SALT AND CAFE"}),
         ({"cast_names": CAST}, {"cast_names": CAST, "year": 1991}),
         ({"cast_names": CAST}, {"cast_names": CAST, "year": None}),
@@ -45,6 +52,7 @@ def test_records_of_the_same_film_merge(first_fields, second_fields):
         ({}, {"kind": "tv"}),
         ({}, {"year": 1991}),
         ({"year": None}, {"year": None}),
+        ({"alternate_names": "Le Bac de nuit"}, {"name": "Le Bac de nuit", "year": 1991}),
         ({"imdb_id": "tt1"}, {"imdb_id": "tt2"}),
         ({"imdb_id": "tt1"}, {"imdb_id": "tt1", "name": "Day Train", "year": 2010}),
         ({"cast_names": CAST}, {"cast_names": CAST, "year": 2005}),
@@ -88,6 +96,20 @@ def test_shared_cast_resolves_an_ambiguous_name_and_year():
         [
             create_identity("mv:1", "native"),
             create_identity("mv:2", "native", cast_names=CAST),
+            record,
+        ]
+    )
+
+    assert record.title_id == "mv:2"
+
+
+def test_a_name_takes_precedence_over_an_alternate_name():
+    record = create_identity("mv:cmu-1", "cmu")
+
+    assign_title_ids(
+        [
+            create_identity("mv:1", "native", name="Day Train", alternate_names="Night Ferry"),
+            create_identity("mv:2", "native"),
             record,
         ]
     )

@@ -40,6 +40,16 @@ def test_a_second_source_fills_gaps_and_overwrites_nothing(
     assert (title.synopsis, title.genres) == (NATIVE_RECORD["synopsis"], ["Mystery"])
 
 
+def test_a_source_that_uses_an_alternate_name_is_merged(
+    load_records, load_cmu, read_published_titles
+):
+    load_records([NATIVE_RECORD | {"name": "Le Bac de nuit", "alternateNames": ["Night Ferry"]}])
+
+    load_cmu()
+
+    assert list(read_published_titles()) == ["mv:1"]
+
+
 def test_a_merged_title_credits_both_sources(load_records, load_cmu, read_published_titles):
     load_records([NATIVE_RECORD])
 

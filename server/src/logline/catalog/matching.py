@@ -27,10 +27,16 @@ class Identity:
     year: int | None
     imdb_id: str | None
     cast_names: str
+    alternate_names: str
 
 
 def get_name_key(identity: Identity) -> tuple[str, str]:
     return identity.kind, normalize_title(identity.name)
+
+
+def get_alternate_name_keys(identity: Identity) -> set[tuple[str, str]]:
+    names = identity.alternate_names.splitlines()
+    return {(identity.kind, normalize_title(name)) for name in names}
 
 
 def get_cast(identity: Identity) -> set[str]:
@@ -40,6 +46,10 @@ def get_cast(identity: Identity) -> set[str]:
 def are_years_close(first: Identity, second: Identity) -> bool:
     """Sources date a film by its premiere or by its release, which may be a year apart."""
     return first.year is None or second.year is None or abs(first.year - second.year) <= 1
+
+
+def share_cast_and_period(first: Identity, second: Identity) -> bool:
+    return are_years_close(first, second) and not get_cast(first).isdisjoint(get_cast(second))
 
 
 def are_different_installments(first: str, second: str) -> bool:
@@ -72,10 +82,13 @@ class NameMatcher:
         self._own_counts = Counter((get_name_key(record), record.year) for record in own_records)
         self._title_ids_with_imdb_id = {record.title_id for record in identities if record.imdb_id}
         self._by_name: dict[tuple[str, str], list[Identity]] = defaultdict(list)
+        self._by_alternate_name: dict[tuple[str, str], list[Identity]] = defaultdict(list)
         self._by_person_and_year: dict[tuple[str, int | None], list[Identity]] = defaultdict(list)
         for record in identities:
             if record.title_id and record.title_id not in self._taken_title_ids:
                 self._by_name[get_name_key(record)].append(record)
+                for key in get_alternate_name_keys(record):
+                    self._by_alternate_name[key].append(record)
                 for person in get_cast(record) if record.year else ():
                     self._by_person_and_year[person, record.year].append(record)
 
@@ -84,6 +97,7 @@ class NameMatcher:
         rules: list[Callable[[Identity], Iterable[Identity]]] = [
             self._find_by_name_and_year,
             self._find_by_name_and_cast,
+            self._find_by_alternate_name,
             self._find_by_similar_name_and_cast,
         ]
         for find_candidates in rules:
@@ -97,23 +111,32 @@ class NameMatcher:
             record.title_id = title_ids.pop()
             self._taken_title_ids.add(record.title_id)
 
-    def _find_by_name_and_year(self, record: Identity) -> list[Identity]:
-        key = get_name_key(record)
-        if record.year is None or self._own_counts[key, record.year] > 1:
-            return []
-        return [
-            other
-            for other in self._by_name.get(key, [])
-            if other.year == record.year
+    def _is_year_sufficient(self, record: Identity, other: Identity) -> bool:
+        """Return whether the year identifies `record` among the records of its name."""
+        return (
+            record.year is not None
+            and record.year == other.year
+            and self._own_counts[get_name_key(record), record.year] == 1
             # Equal IMDb ids were matched earlier, so two IMDb ids suggest two titles.
             and not (record.imdb_id and other.title_id in self._title_ids_with_imdb_id)
-        ]
+        )
+
+    def _find_by_name_and_year(self, record: Identity) -> list[Identity]:
+        namesakes = self._by_name.get(get_name_key(record), [])
+        return [other for other in namesakes if self._is_year_sufficient(record, other)]
 
     def _find_by_name_and_cast(self, record: Identity) -> list[Identity]:
+        namesakes = self._by_name.get(get_name_key(record), [])
+        return [other for other in namesakes if share_cast_and_period(record, other)]
+
+    def _find_by_alternate_name(self, record: Identity) -> list[Identity]:
+        namesakes = list(self._by_alternate_name.get(get_name_key(record), []))
+        for key in get_alternate_name_keys(record):
+            namesakes += self._by_name.get(key, [])
         return [
             other
-            for other in self._by_name.get(get_name_key(record), [])
-            if are_years_close(record, other) and get_cast(record) & get_cast(other)
+            for other in namesakes
+            if self._is_year_sufficient(record, other) or share_cast_and_period(record, other)
         ]
 
     def _find_by_similar_name_and_cast(self, record: Identity) -> list[Identity]:

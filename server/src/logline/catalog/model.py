@@ -23,6 +23,8 @@ class SourceRecordRow(Base):
     imdb_id: Mapped[str | None]
     cast_names: Mapped[str]
     """One name per line."""
+    alternate_names: Mapped[str] = mapped_column(server_default="")
+    """One name per line."""
     vote_count: Mapped[int | None]
     popularity: Mapped[float | None]
     poster_url: Mapped[str | None]

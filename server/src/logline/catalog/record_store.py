@@ -22,6 +22,7 @@ _DATA_COLUMNS = (
     "year",
     "imdb_id",
     "cast_names",
+    "alternate_names",
     "vote_count",
     "popularity",
     "poster_url",
@@ -72,6 +73,7 @@ def _create_row(source: str, record: TitleRecord) -> tuple[object, ...]:
         record.year,
         record.imdb_id,
         "\n".join(credit.person for credit in record.cast),
+        "\n".join(record.alternate_names),
         record.vote_count,
         record.popularity,
         record.poster_url,
@@ -118,6 +120,7 @@ def read_identities(connection: Connection) -> list[Identity]:
         SourceRecordRow.year,
         SourceRecordRow.imdb_id,
         SourceRecordRow.cast_names,
+        SourceRecordRow.alternate_names,
     ).execution_options(yield_per=FETCH_ROW_COUNT)
     return [Identity(*row) for row in connection.execute(query)]
 
