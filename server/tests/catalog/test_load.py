@@ -45,6 +45,14 @@ def test_an_empty_file_cannot_replace_the_catalog(load_records, read_published_t
     assert list(read_published_titles()) == ["mv:1"]
 
 
+def test_the_summary_names_an_empty_file(load_records):
+    load_records([create_record("mv:1")])
+
+    summary = load_records([])
+
+    assert summary.format_lines()[0].endswith("catalog.jsonl: the file has no rows")
+
+
 def test_an_invalid_row_fails_the_load_and_changes_nothing(
     settings, load_records, read_published_titles
 ):

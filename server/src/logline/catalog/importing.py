@@ -43,18 +43,24 @@ def import_records(
     summary.updated_count = summary.row_count - summary.left_out_counts.total() - len(new_ids)
 
 
-def _read_rows(options: LoadOptions) -> Iterator[tuple[str, ImportedRow]]:
+def _read_rows(options: LoadOptions, summary: JobSummary) -> Iterator[tuple[str, ImportedRow]]:
     if options.include_starter:
         yield from ((STARTER_SOURCE, row) for row in read_starter_catalog())
     read_file = IMPORTERS[options.file_format]
     for path in options.paths:
-        yield from ((options.file_format.value, row) for row in read_file(path))
+        is_empty = True
+        for row in read_file(path):
+            is_empty = False
+            yield options.file_format.value, row
+        if is_empty:
+            summary.skipped_inputs.append(f"{path}: the file has no rows")
 
 
 def _read_records(
     options: LoadOptions, summary: JobSummary, report_progress: ReportProgress
 ) -> Iterator[tuple[str, TitleRecord]]:
-    for source, row in track_progress(_read_rows(options), report_progress, "Reading rows"):
+    rows = _read_rows(options, summary)
+    for source, row in track_progress(rows, report_progress, "Reading rows"):
         summary.row_count += 1
         match row:
             case TitleRecord():

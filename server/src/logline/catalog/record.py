@@ -2,8 +2,9 @@
 
 from collections.abc import Callable, Iterable
 from datetime import UTC, datetime
+from difflib import get_close_matches
 from functools import lru_cache
-from typing import Annotated, Any, Literal
+from typing import Annotated, Any, Literal, Self
 
 from pydantic import (
     AfterValidator,
@@ -19,7 +20,7 @@ from pydantic_core import PydanticCustomError
 
 from logline.catalog.vocabulary import find_certification, find_genres, map_genres
 from logline.schemas import CamelCaseModel
-from logline.taxonomy import POSTER_ICON_SUBJECTS, Mood, Vibe
+from logline.taxonomy import POSTER_ICON_SUBJECTS, Certification, Genre, Mood, Vibe
 from logline.titles.schemas import TitleId, TitleKind
 
 MIN_YEAR = 1870
@@ -66,15 +67,25 @@ def _create_term_validator(terms: Iterable[str], term_kind: str) -> Callable[[st
 
     def validate_term(value: str) -> str:
         if value.lower() not in known_terms:
-            raise _create_unknown_term_error(term_kind, value)
+            raise _create_unknown_term_error(term_kind, value, known_terms)
         return value.lower()
 
     return validate_term
 
 
-def _create_unknown_term_error(term_kind: str, value: str) -> PydanticCustomError:
-    context = {"term_kind": term_kind, "value": repr(value[:80])}
-    return PydanticCustomError("unknown_term", "Unknown {term_kind} {value}", context)
+def _create_unknown_term_error(
+    term_kind: str, value: str, known_terms: Iterable[str]
+) -> PydanticCustomError:
+    value = value[:80]
+    terms = {term.lower(): str(term) for term in known_terms}
+    matches = get_close_matches(value.lower(), terms, n=1, cutoff=0.75)
+    hint = f" (did you mean {terms[matches[0]]!r}?)" if matches else ""
+    context = {"term_kind": term_kind, "hint": hint, "value": repr(value)}
+    return PydanticCustomError("unknown_term", "Unknown {term_kind} {value}{hint}", context)
+
+
+def _is_absent(value: object) -> bool:
+    return value is None or (isinstance(value, str) and not value.strip())
 
 
 @lru_cache(maxsize=1024)
@@ -92,7 +103,7 @@ IconName = Annotated[str, AfterValidator(_create_term_validator(POSTER_ICON_SUBJ
 
 
 class InputModel(CamelCaseModel):
-    """Keys match in any letter case, and null or an empty string means that a field is absent."""
+    """Keys match in any letter case, and null or a blank string means that a field is absent."""
 
     model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False)
 
@@ -105,7 +116,7 @@ class InputModel(CamelCaseModel):
         return {
             aliases.get(_normalize_key(key), key): value
             for key, value in data.items()
-            if value is not None and value != "" and _normalize_key(key) not in _COMPUTED_KEYS
+            if not _is_absent(value) and _normalize_key(key) not in _COMPUTED_KEYS
         }
 
 
@@ -116,8 +127,15 @@ def _get_aliases_by_normalized_key(model: type[InputModel]) -> dict[str, str]:
 
 
 class RecordModel(InputModel):
-    # An unknown key is usually a misspelled field, whose value would otherwise be lost.
-    model_config = ConfigDict(extra="forbid")
+    model_config = ConfigDict(extra="allow")
+
+    @model_validator(mode="after")
+    def reject_unknown_keys(self) -> Self:
+        """An unknown key is usually a misspelled field, whose value would otherwise be lost."""
+        if self.model_extra:
+            aliases = _get_aliases_by_normalized_key(type(self)).values()
+            raise _create_unknown_term_error("field", next(iter(self.model_extra)), aliases)
+        return self
 
 
 class CreditRecord(RecordModel):
@@ -144,7 +162,7 @@ class TitleRecord(RecordModel):
     id: TitleId
     name: Label
     year: Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR), NotBoolean] | None = None
-    synopsis: str = Field(default="", max_length=10_000)
+    synopsis: Annotated[str, Field(max_length=10_000), AfterValidator(_reject_nul)] = ""
     genres: list[str] = []
     moods: list[MoodName] = []
     vibes: list[VibeName] = []
@@ -191,7 +209,7 @@ class TitleRecord(RecordModel):
     def map_genre_labels(cls, labels: list[str]) -> list[str]:
         for label in labels:
             if not find_genres(label):
-                raise _create_unknown_term_error("genre", label)
+                raise _create_unknown_term_error("genre", label, Genre)
         return [genre.value for genre in map_genres(labels)]
 
     @field_validator("moods", "vibes")
@@ -204,7 +222,7 @@ class TitleRecord(RecordModel):
     def map_certification_label(cls, label: str) -> str:
         certification = find_certification(label)
         if certification is None:
-            raise _create_unknown_term_error("certification", label)
+            raise _create_unknown_term_error("certification", label, Certification)
         return certification.value
 
     @field_validator("fetched_at")

@@ -16,7 +16,7 @@ class JobSummary:
     left_out_counts: Counter[str] = field(default_factory=Counter)
     poster_count: int = 0
     skipped_inputs: list[str] = field(default_factory=list)
-    """One message per invalid row or unusable poster."""
+    """One message per invalid row, empty file or unusable poster."""
 
     def format_lines(self) -> list[str]:
         if not self.is_new_version:
@@ -31,7 +31,6 @@ class JobSummary:
             lines += [
                 f"  {count:,} left out: {reason}"
                 for reason, count in self.left_out_counts.most_common()
-                if count
             ]
         if self.poster_count:
             lines.append(f"Stored {self.poster_count:,} posters.")

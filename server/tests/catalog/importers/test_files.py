@@ -24,7 +24,13 @@ def test_each_layout_gives_the_records_and_their_lines(tmp_path, content, expect
 
 
 @pytest.mark.parametrize(
-    "content", ['[{"a": 1},\n{"a": }]', '[{"a": 1},\n{"a": 2', '[\n{"a": ' + "[" * 100]
+    "content",
+    [
+        '[{"a": 1},\n{"a": }]',
+        '[{"a": 1},\n{"a": 2',
+        '[\n{"a": ' + "[" * 100,
+        '[\n{"a": "\\udc00"}]',
+    ],
 )
 def test_broken_json_names_the_line(tmp_path, content):
     path = tmp_path / "records.json"

@@ -69,6 +69,7 @@ def test_a_served_title_is_valid_input(read_content):
         ({"name": None}, "name"),
         ({"name": "  "}, "name"),
         ({"name": "a\0b"}, "name"),
+        ({"synopsis": "a\0b"}, "synopsis"),
         ({"id": "238"}, "id"),
         ({"id": "tv:1"}, "id"),
         ({"kind": "book"}, "kind"),
@@ -81,13 +82,42 @@ def test_a_served_title_is_valid_input(read_content):
         ({"certification": "FSK 12"}, "certification"),
         ({"trailerUrl": "javascript:alert(1)"}, "trailerUrl"),
         ({"streaming": [{"label": "A", "kind": "web", "url": "file:///a"}]}, "streaming.0.url"),
-        ({"synposis": "A misspelled key."}, "synposis"),
     ],
 )
 def test_an_invalid_row_names_file_line_and_field(read_content, fields, expected_field):
     _, row = read_content(f"{LINE}\n\n{json.dumps(RECORD | fields)}")
 
     assert f"titles.jsonl, line 3: field {expected_field}: " in str(row)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_problem"),
+    [
+        ({"synposis": "Text."}, "Unknown field 'synposis' (did you mean 'synopsis'?)"),
+        ({"runtime": 94}, "Unknown field 'runtime' (did you mean 'runtimeMin'?)"),
+        ({"budget\x1b": 1}, "Unknown field 'budget\\x1b'"),
+        ({"cast": [{"person": "Ada", "age": 30}]}, "field cast.0: Unknown field 'age'"),
+        ({"genres": ["Comdey"]}, "field genres: Unknown genre 'Comdey' (did you mean 'Comedy'?)"),
+        ({"moods": ["cosy"]}, "field moods.0: Unknown mood 'cosy' (did you mean 'cozy'?)"),
+    ],
+)
+def test_an_unknown_name_is_quoted_with_its_closest_match(read_content, fields, expected_problem):
+    [row] = read_content(json.dumps(RECORD | fields))
+
+    assert row.problem == expected_problem
+
+
+@pytest.mark.parametrize("value", [None, "", " "])
+def test_a_null_or_blank_value_is_absent(read_content, value):
+    line = json.dumps(RECORD | dict.fromkeys(["year", "synopsis", "cast", "imdbId"], value))
+
+    assert read_content(line) == read_content(LINE)
+
+
+def test_a_syntax_error_names_one_line(read_content):
+    _, row = read_content(f"{LINE}\n{{}},")
+
+    assert str(row).endswith("line 2: Invalid JSON: trailing characters at column 3")
 
 
 @pytest.mark.parametrize("line", ['{"id": ', '{"name": "\\ud800"}', "[1]", "[" * 5000])

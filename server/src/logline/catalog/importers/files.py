@@ -3,9 +3,8 @@
 import gzip
 import zlib
 from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
-from typing import IO, Any
+from typing import Any
 
 import ijson
 
@@ -16,12 +15,12 @@ JSON_CHUNK_LENGTH = 65_536
 MAX_JSON_DEPTH = 32
 
 
-@contextmanager
-def open_text(path: Path) -> Iterator[IO[str]]:
+def _read_chunks(path: Path, max_length: int) -> Iterator[str]:
+    """Yield each line of `path`, split into chunks of at most `max_length` characters."""
     open_file = gzip.open if path.suffix.lower() == ".gz" else open
     try:
         with open_file(path, "rt", encoding="utf-8-sig") as file:
-            yield file
+            yield from iter(lambda: file.readline(max_length), "")
     except UnicodeDecodeError as error:
         raise CatalogError(f"{path} is not UTF-8 text. Save it as UTF-8.") from error
     except (OSError, EOFError, zlib.error) as error:
@@ -31,16 +30,14 @@ def open_text(path: Path) -> Iterator[IO[str]]:
 
 def read_lines(path: Path) -> Iterator[tuple[int, str]]:
     """Yield the number and text of each line that is not blank."""
-    with open_text(path) as file:
-        lines = iter(lambda: file.readline(MAX_LINE_LENGTH + 1), "")
-        for line_number, line in enumerate(lines, start=1):
-            if len(line) > MAX_LINE_LENGTH:
-                raise CatalogError(
-                    f"{path}, line {line_number}: longer than {MAX_LINE_LENGTH:,} characters. "
-                    "Write one record per line, or check --format."
-                )
-            if not line.isspace():
-                yield line_number, line.rstrip("\n")
+    for line_number, line in enumerate(_read_chunks(path, MAX_LINE_LENGTH + 1), start=1):
+        if len(line) > MAX_LINE_LENGTH:
+            raise CatalogError(
+                f"{path}, line {line_number}: longer than {MAX_LINE_LENGTH:,} characters. "
+                "Write one record per line, or check --format."
+            )
+        if not line.isspace():
+            yield line_number, line.rstrip("\n")
 
 
 def read_json_records(path: Path) -> Iterator[tuple[int, Any]]:
@@ -68,13 +65,13 @@ def _read_json_events(path: Path) -> Iterator[tuple[int, str, Any]]:
     parser = ijson.basic_parse_coro(events, multiple_values=True, use_float=True)
     line_number = 1
     try:
-        with open_text(path) as file:
-            while chunk := file.readline(JSON_CHUNK_LENGTH):
-                parser.send(chunk.encode())
-                yield from ((line_number, event, value) for event, value in events)
-                events.clear()
-                line_number += chunk.endswith("\n")
+        for chunk in _read_chunks(path, JSON_CHUNK_LENGTH):
+            parser.send(chunk.encode())
+            yield from ((line_number, event, value) for event, value in events)
+            events.clear()
+            line_number += chunk.endswith("\n")
         parser.close()
+    # The parser raises UnicodeDecodeError for the escape of a lone surrogate.
     except (ijson.JSONError, UnicodeDecodeError) as error:
         reason = str(error).splitlines()[0]
         raise CatalogError(f"{path}, line {line_number}: invalid JSON ({reason}).") from error

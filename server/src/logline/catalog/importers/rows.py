@@ -45,6 +45,9 @@ def convert_row(
         return convert(value)
     except ValidationError as error:
         details = error.errors()[0]
+        if details["type"] == "json_invalid":
+            # The parser sees one line, so its own line number is always 1.
+            details["msg"] = details["msg"].replace("at line 1 column", "at column")
         field_name = ".".join(map(str, details["loc"]))
         problem = f"field {field_name}: {details['msg']}" if field_name else details["msg"]
         return InvalidRow(path, line_number, problem)
