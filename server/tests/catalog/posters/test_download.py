@@ -67,21 +67,42 @@ def test_a_redirect_to_a_private_address_is_not_followed(download_path, server, 
     assert server.requested_paths == ["/moved-to-loopback"]
 
 
-def test_a_public_host_is_reached_by_address_under_its_name(
-    settings, load_records, server, monkeypatch
-):
-    host = f"posters.invalid:{server.server_port}"
-    load_records([create_record(posterUrl=f"http://{host}/moved")])
-    monkeypatch.setattr(download, "is_public_address", lambda _: True)
+@pytest.fixture
+def public_mock_server(server, monkeypatch):
+    """Resolve every host to the mock server, and classify its address as public."""
 
     async def resolve_to_mock_server(_):
         return ["127.0.0.1"]
 
     monkeypatch.setattr(download, "resolve_host", resolve_to_mock_server)
+    monkeypatch.setattr(download, "is_public_address", lambda _: True)
+    return server
+
+
+def test_a_public_host_is_reached_by_address_under_its_name(
+    settings, load_records, public_mock_server
+):
+    host = f"posters.invalid:{public_mock_server.server_port}"
+    load_records([create_record(posterUrl=f"http://{host}/moved")])
 
     summary = download_posters(settings)
 
-    assert (summary.poster_count, server.host_headers) == (1, [host, host])
+    assert (summary.poster_count, public_mock_server.host_headers) == (1, [host, host])
+
+
+def test_two_hosts_at_one_address_share_no_connection(
+    settings, load_records, public_mock_server, monkeypatch
+):
+    monkeypatch.setattr(download, "CONCURRENT_DOWNLOAD_COUNT", 1)
+    port = public_mock_server.server_port
+    load_records(
+        create_record(f"mv:{name}", posterUrl=f"http://{name}.invalid:{port}/keep-alive.png")
+        for name in ("first", "second")
+    )
+
+    download_posters(settings)
+
+    assert len(set(public_mock_server.client_ports)) == 2
 
 
 def test_an_interrupted_job_resumes_without_downloading_again(

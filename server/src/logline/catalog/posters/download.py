@@ -43,6 +43,10 @@ async def resolve_host(host: str) -> list[str]:
 class PublicAddressTransport(httpx2.AsyncHTTPTransport):
     """Refuses hosts that resolve to a private address, on every redirect too."""
 
+    def __init__(self) -> None:
+        # The pool is keyed by address, so it would reuse one host's TLS session for another host.
+        super().__init__(limits=httpx2.Limits(max_keepalive_connections=0))
+
     async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
         host = request.url.raw_host.decode()
         addresses = await resolve_host(host)

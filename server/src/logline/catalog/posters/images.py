@@ -37,23 +37,41 @@ def store_poster(content: bytes, output_directory: Path) -> str:
     if all(path.exists() for path in paths.values()):
         return digest
 
-    image = _decode_image(content)
+    encoded_images = _encode_sizes(content)
     output_directory.mkdir(parents=True, exist_ok=True)
     for size_name, path in paths.items():
-        resized_image = image.copy()
-        resized_image.thumbnail(BOUNDING_BOXES[size_name])
         # The rename is atomic, so a killed job leaves no truncated file under a served name.
         temporary_path = path.with_suffix(f".{uuid.uuid4().hex}.tmp")
-        resized_image.save(temporary_path, "JPEG", quality=JPEG_QUALITY, optimize=True)
+        temporary_path.write_bytes(encoded_images[size_name])
         temporary_path.replace(path)
     return digest
 
 
-def _decode_image(content: bytes) -> Image.Image:
+def _encode_sizes(content: bytes) -> dict[str, bytes]:
     try:
-        with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_POSTER_PIXELS:
-                raise PosterError(f"larger than {MAX_POSTER_PIXELS:,} pixels")
-            return ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+        image = _decode_image(content)
+        return {name: _encode_jpeg(image, box) for name, box in BOUNDING_BOXES.items()}
+    except Image.DecompressionBombError as error:
+        raise PosterError(f"larger than {MAX_POSTER_PIXELS:,} pixels") from error
+    # Pillow raises many types for damaged data, such as IndexError and TypeError for EXIF tags.
+    except Exception as error:
         raise PosterError("not a complete JPEG, PNG or WebP image") from error
+
+
+def _decode_image(content: bytes) -> Image.Image:
+    with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        if image.width * image.height > MAX_POSTER_PIXELS:
+            raise Image.DecompressionBombError
+        # A large JPEG is decoded at a fraction of its size. EXIF may still swap the two sides.
+        longest_side = max(BOUNDING_BOXES[DETAIL_SIZE])
+        image.draft(None, (longest_side, longest_side))
+        ImageOps.exif_transpose(image, in_place=True)
+        return image.convert("RGB")
+
+
+def _encode_jpeg(image: Image.Image, bounding_box: tuple[int, int]) -> bytes:
+    resized_image = image.copy()
+    resized_image.thumbnail(bounding_box)
+    buffer = io.BytesIO()
+    resized_image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return buffer.getvalue()
