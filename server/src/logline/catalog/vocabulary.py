@@ -8,14 +8,14 @@ from logline.taxonomy import Certification, Genre
 
 # A label implies a genre if one of these terms starts a word of it: "Crime Comedy" is both.
 _GENRE_TERMS = {
-    Genre.ACTION: "action|martial arts|superhero|wuxia",
+    Genre.ACTION: "(?<!live.)action|martial arts|superhero|wuxia",
     Genre.ADVENTURE: "adventure|swashbuckler",
     Genre.ANIMATION: "animat|anime|stop motion",
     Genre.COMEDY: "comed|slapstick|parody|satire|mockumentary|sitcom",
     Genre.CRIME: "crime|gangster|heist|caper|noir|film noir",
     Genre.DOCUMENTARY: "documentary|rockumentary",
     Genre.DRAMA: "drama|melodrama|docudrama|tragedy",
-    Genre.FAMILY: "family(?! drama)|children",
+    Genre.FAMILY: "family(?! drama| & personal)|children(?!.s issues)",
     Genre.FANTASY: "fantasy|fairy tale|sword and sorcery",
     Genre.HISTORY: "histor",
     Genre.HORROR: "horror|slasher|splatter|zombie",

@@ -44,8 +44,26 @@ def test_a_missing_or_impossible_runtime_is_unknown(read_movie, runtime):
     assert read_movie(runtime=runtime).runtime_min is None
 
 
-def test_an_adult_title_is_left_out(read_movie):
-    assert read_movie(genres=["Pornographic movie"]) == ADULT_TITLE
+@pytest.mark.parametrize("genre", ["Pornographic movie", "Adult", "Pinku eiga"])
+def test_an_adult_title_is_left_out(read_movie, genre):
+    assert read_movie(genres=[genre]) == ADULT_TITLE
+
+
+@pytest.mark.parametrize("plot", ["{{Plot}}", "--> *Ada Quill as Purser *Bo Marsh *Cy Reed"])
+def test_a_plot_without_prose_is_left_out(read_movie, plot):
+    assert read_movie(plot=plot) == ExcludedRow("plot without prose")
+
+
+def test_the_quoting_of_a_spreadsheet_is_removed(read_movie):
+    record = read_movie(plot='"The ferry ""Ada"" vanishes."')
+
+    assert record.synopsis == 'The ferry "Ada" vanishes.'
+
+
+def test_quotes_that_belong_to_the_text_are_kept(read_movie):
+    plot = '"Ada" is the ferry that they call "the ghost"'
+
+    assert read_movie(plot=plot).synopsis == plot
 
 
 def test_a_bad_value_is_reported_with_file_line_and_field(tmp_path):

@@ -12,6 +12,11 @@ from logline.catalog.importers.text import SYNOPSIS_LENGTH, split_synopsis, stri
         "Ada sails [[Home (place)|home]].",
         "Ada sails home.<ref namehttp://source.invalid |title2008 }}",
         "cite news|titleGazette Ada sails home.",
+        'Ada sails home.{{dead link|date"gazette"/>',
+        '{| class"50%" |- ! Actor !! Role |- | Bo Marsh || |} Ada sails home.',
+        "--> Ada sails home.<!-- Keep this short. -->",
+        "Ada sails home.www.source.invalid/1",
+        ": * Ada sails home.",
     ],
 )
 def test_wiki_markup_is_removed(text):
@@ -19,12 +24,18 @@ def test_wiki_markup_is_removed(text):
 
 
 def test_a_long_text_is_split_after_a_sentence():
+    first_sentence = f"Ada sails {'and sails ' * 10}home."
     second_sentence = f"Then Dr. J. Marsh {'waits ' * 100}there."
 
-    assert split_synopsis(f"Ada sails home. {second_sentence}") == (
-        "Ada sails home.",
-        second_sentence,
-    )
+    parts = split_synopsis(f"{first_sentence} {second_sentence}")
+
+    assert parts == (first_sentence, second_sentence)
+
+
+def test_a_short_opening_sentence_is_not_the_whole_synopsis():
+    synopsis, _ = split_synopsis(f"England, 1921. Ada {'waits ' * 100}there.")
+
+    assert synopsis.startswith("England, 1921. Ada waits")
 
 
 def test_an_overlong_sentence_is_shortened_and_stays_searchable():

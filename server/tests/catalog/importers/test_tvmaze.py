@@ -78,3 +78,8 @@ def test_every_optional_field_may_be_null(read_show):
 
 def test_an_adult_title_is_left_out(read_show):
     assert read_show(genres=["Adult"]) == ADULT_TITLE
+
+
+@pytest.mark.parametrize(("label", "expected_genres"), [("Family", []), ("Children", ["Family"])])
+def test_only_a_show_for_children_has_the_family_genre(read_show, label, expected_genres):
+    assert read_show(type="Scripted", genres=[label]).genres == expected_genres

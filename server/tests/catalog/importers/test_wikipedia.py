@@ -7,7 +7,7 @@ from tests.factories import write_json_lines
 MOVIE = {
     "title": "Night Ferry",
     "year": 1990,
-    "cast": ["voices of", "Ada Quill", "(narrator)"],
+    "cast": ["voices of", "Narrated by", "Cast:", "Ada Quill", "(narrator)"],
     "genres": ["Animated", "Supernatural"],
     "href": "Night_Ferry_(1990_film)",
     "extract": "Night Ferry is a 1990 American film based on a novel by Bo Marsh.",
@@ -49,14 +49,33 @@ def test_a_row_without_an_article_is_left_out(read_movie, fields):
         "Night Ferry is a 1989 novel by Bo Marsh. It became a film.",
         "This is a complete list of the shorts of one studio.",
         "Night Ferry was a sleeper train.",
+        "Night Ferry is an American horror franchise that includes five films.",
+        "For the 1948 film of the same name, see Night Ferry.",
+        "These are the known films of Bo Marsh, an American actor.",
     ],
 )
 def test_a_link_to_another_work_is_left_out(read_movie, extract):
     assert read_movie(extract=extract) == ExcludedRow("the article is about another work")
 
 
-def test_an_adult_title_is_left_out(read_movie):
-    assert read_movie(extract="Night Ferry is a 1990 pornographic film.") == ADULT_TITLE
+@pytest.mark.parametrize(
+    "extract",
+    [
+        "The Night Ferry is an American film.",
+        "Night Ferry is a 1990 film whose purser is a fictional character.",
+    ],
+)
+def test_an_article_about_the_film_is_kept(read_movie, extract):
+    assert read_movie(extract=extract).synopsis == extract
+
+
+def test_the_disambiguation_of_an_article_name_is_removed(read_movie):
+    assert read_movie(title="Night Ferry (1990 film)").name == "Night Ferry"
+
+
+@pytest.mark.parametrize("description", ["pornographic film", "softcore comedy film"])
+def test_an_adult_title_is_left_out(read_movie, description):
+    assert read_movie(extract=f"Night Ferry is a 1990 {description}.") == ADULT_TITLE
 
 
 def test_a_bad_value_is_reported_with_file_line_and_field(read_movie):

@@ -24,7 +24,11 @@ from logline.catalog.record import MAX_RUNTIME_MINUTES, MAX_YEAR, MIN_YEAR, Inpu
 from logline.catalog.vocabulary import find_genres, map_genres
 
 ATTRIBUTION_TEXT = "Wikipedia contributors, via the CMU Movie Summary Corpus (CC BY-SA)"
-_ADULT_GENRE = re.compile(r"porn|^adult$", re.IGNORECASE)
+_ADULT_GENRE = re.compile(r"porn|pinku|^adult$", re.IGNORECASE)
+# The corpus quotes no field, and has unbalanced quotes that the csv module would misread.
+_SPREADSHEET_QUOTED_FIELD = re.compile(r'"((?:[^"]|"")*)"')
+# Some articles have a cast list under their plot heading.
+_BULLET_LIST = re.compile(r"(?:[^*]{1,100} \*){2,}[^*]{1,100}")
 
 
 class CmuRow(InputModel):
@@ -99,8 +103,13 @@ def _read_table(path: Path, model: type[Row]) -> Iterator[tuple[int, Row | Inval
             problem = f"expected {column_count} tab-separated columns, found {len(columns)}"
             yield line_number, InvalidRow(path, line_number, problem)
         else:
-            values = {name: columns[position].strip() for name, position in positions.items()}
+            values = {name: _unquote(columns[position]) for name, position in positions.items()}
             yield line_number, convert_row(model.model_validate, values, path, line_number)
+
+
+def _unquote(field: str) -> str:
+    match = _SPREADSHEET_QUOTED_FIELD.fullmatch(field.strip())
+    return match[1].replace('""', '"') if match else field
 
 
 def _read_casts(path: Path) -> Generator[InvalidRow, None, dict[int, dict[str, str]]]:
@@ -118,9 +127,10 @@ def _convert_movie(movie: Movie, cast: dict[str, str], text: str) -> TitleRecord
     labels = list(movie.genres.values())
     if any(_ADULT_GENRE.search(label) for label in labels):
         return ADULT_TITLE
-    synopsis, plot = split_synopsis(strip_wiki_markup(text))
-    if not synopsis:
-        return ExcludedRow("plot without text")
+    text = strip_wiki_markup(text)
+    if not text or _BULLET_LIST.fullmatch(text):
+        return ExcludedRow("plot without prose")
+    synopsis, plot = split_synopsis(text)
     year = int(movie.release_date[:4] or 0)
     runtime = round(movie.runtime)
     # The corpus has no billing order; actors with a named character tend to be the leads.

@@ -13,7 +13,7 @@ from logline.catalog.importers.rows import (
 )
 from logline.catalog.importers.text import split_synopsis, strip_html
 from logline.catalog.record import InputModel, TitleRecord, find_web_url
-from logline.catalog.vocabulary import find_genres, map_genres
+from logline.catalog.vocabulary import map_genres
 
 ATTRIBUTION_TEXT = "TVmaze (CC BY-SA)"
 
@@ -76,6 +76,9 @@ def _convert_show(value: object) -> TitleRecord | ExcludedRow:
     if "adult" in map(str.lower, show.genres):
         return ADULT_TITLE
     synopsis, plot = split_synopsis(strip_html(show.summary))
+    # TVmaze's Family means "about a family". Its label for the taxonomy's Family is Children.
+    genre_labels = [label for label in show.genres if label.lower() != "family"]
+    genres = map_genres([*genre_labels, show.type])
     creators = [credit for credit in show.embedded.crew if credit.type.lower() == "creator"]
     return TitleRecord.model_validate(
         {
@@ -85,8 +88,8 @@ def _convert_show(value: object) -> TitleRecord | ExcludedRow:
             "year": show.premiered and show.premiered.year,
             "synopsis": synopsis,
             "plot": plot,
-            "genres": map_genres([*show.genres, show.type]),
-            "keywords": [label.lower() for label in show.genres if find_genres(label) != (label,)],
+            "genres": genres,
+            "keywords": [label.lower() for label in show.genres if label not in genres],
             "alternateNames": [alias.name for alias in show.embedded.akas if alias.name],
             "rating": show.rating.average,
             "runtimeMin": show.runtime or show.average_runtime or None,

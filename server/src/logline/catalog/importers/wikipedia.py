@@ -6,6 +6,8 @@ from collections.abc import Iterator
 from pathlib import Path
 from urllib.parse import quote, unquote
 
+from rapidfuzz import fuzz
+
 from logline.catalog.importers.rows import (
     ADULT_TITLE,
     MAX_CAST_COUNT,
@@ -16,10 +18,12 @@ from logline.catalog.importers.rows import (
 from logline.catalog.importers.text import split_synopsis, strip_wiki_markup
 from logline.catalog.record import InputModel, TitleRecord
 from logline.catalog.vocabulary import find_genres, map_genres
+from logline.index.name_forms import normalize_title
 
 ATTRIBUTION_TEXT = "Wikipedia contributors (CC BY-SA)"
 OPENING_LENGTH = 300
 MAX_RELEASE_DELAY_YEARS = 2
+MIN_NAME_SIMILARITY = 70
 
 _ARTICLE_YEAR = re.compile(r"\b(?:is|was) an? (?:[\w-]+ ){0,2}((?:18|19|20)[0-9]{2})\b")
 _FILM_WORD = re.compile(
@@ -29,10 +33,13 @@ _FILM_WORD = re.compile(
 _OTHER_SUBJECT = re.compile(
     r"^[^.]*\b(is|was) (a|an|the) ([\w-]+ ){0,3}(list|novel|play|book|album|song|poem) "
     r"(of|by|written|about)\b"
+    r"|^(?:(?! is )[^.])* is an? ([\w-]+ ){0,3}(franchise|fictional character)\b"
+    r"|^For the .{0,100}, see "
 )
-_ADULT_FILM = re.compile(r"^[^.]*\bis an? ([\w-]+ ){0,6}(pornographic|hardcore adult) ")
+_ADULT_FILM = re.compile(r"^[^.]*\bis an? ([\w-]+ ){0,6}(pornographic|hardcore adult|softcore) ")
 # The cast lists were split at commas, which left fragments such as "voices of" and "(narrator)".
-_PERSON_NAME = re.compile(r"(?!The$|[JS]r\.$)[A-ZÀ-Þ0-9][^()]{1,80}")
+_PERSON_NAME = re.compile(r"(?!The$|[JS]r\.$|.* (?:of|by|with)$)[A-ZÀ-Þ0-9][^():]{1,80}")
+_DISAMBIGUATION = re.compile(r" \((?:[0-9]{4} )?film\)$")
 
 
 class Movie(InputModel):
@@ -66,10 +73,7 @@ def _convert_movie(value: object) -> TitleRecord | ExcludedRow:
     opening = text[:OPENING_LENGTH]
     if _ADULT_FILM.search(opening):
         return ADULT_TITLE
-    # A list's link can lead to the source novel, to a remake or, for a re-release, to the original.
-    year = int(match[1]) if (match := _ARTICLE_YEAR.search(opening)) else movie.year
-    is_about_a_film = _FILM_WORD.search(opening) and not _OTHER_SUBJECT.search(opening)
-    if not is_about_a_film or abs(year - movie.year) > MAX_RELEASE_DELAY_YEARS:
+    if not _is_about_movie(opening, movie):
         return ExcludedRow("the article is about another work")
 
     article_name = unquote(movie.href)
@@ -79,8 +83,8 @@ def _convert_movie(value: object) -> TitleRecord | ExcludedRow:
         {
             "id": f"mv:wikipedia-{hashlib.sha256(article_name.encode()).hexdigest()[:16]}",
             "kind": "movie",
-            "name": strip_wiki_markup(movie.title),
-            "year": year,
+            "name": _DISAMBIGUATION.sub("", strip_wiki_markup(movie.title)),
+            "year": _find_article_year(opening) or movie.year,
             "synopsis": synopsis,
             "plot": plot,
             "genres": map_genres(movie.genres),
@@ -95,3 +99,18 @@ def _convert_movie(value: object) -> TitleRecord | ExcludedRow:
             ],
         }
     )
+
+
+def _find_article_year(opening: str) -> int | None:
+    match = _ARTICLE_YEAR.search(opening)
+    return int(match[1]) if match else None
+
+
+def _is_about_movie(opening: str, movie: Movie) -> bool:
+    """A list's link can lead to the source novel, a remake, a series or a filmography."""
+    if not _FILM_WORD.search(opening) or _OTHER_SUBJECT.search(opening):
+        return False
+    if year := _find_article_year(opening):
+        return abs(year - movie.year) <= MAX_RELEASE_DELAY_YEARS
+    similarity = fuzz.partial_ratio(normalize_title(movie.title), normalize_title(opening))
+    return similarity >= MIN_NAME_SIMILARITY
