@@ -12,7 +12,7 @@ from logline.catalog.importers.native import STARTER_DIRECTORY
 from logline.encoder.model import WEIGHTS_PATH
 from training.export import write_weights
 from training.network import DualEncoderNetwork
-from training.optimization import train_network
+from training.optimization import train_averaged_network
 from training.pairs import PairSampler
 from training.sources import read_titles
 from training.terms import WordVectors, build_terms
@@ -43,8 +43,7 @@ def train_encoder(
     texts = [text for title in titles for text in title.list_texts()]
     terms = build_terms(texts, read_word_vectors(vectors_directory))
 
-    network = DualEncoderNetwork(terms)
-    train_network(network, PairSampler(titles, terms, seed))
+    network = train_averaged_network(DualEncoderNetwork(terms), PairSampler(titles, terms, seed))
 
     headings = [post.heading for title in titles for post in title.posts if post.heading]
     sample_queries = random.Random(seed).sample(headings, SAMPLE_QUERY_COUNT)

@@ -1,30 +1,47 @@
 """The training loop: InfoNCE with in-batch negatives."""
 
 from collections.abc import Sequence
+from copy import deepcopy
 
 import torch
 from rich.progress import track
 from torch.nn import functional
+from torch.optim.swa_utils import AveragedModel
 
 from training.network import DualEncoderNetwork
 from training.pairs import Pair, PairSampler
 
-BATCH_SIZE = 2048
-STEP_COUNT = 300
+RUN_COUNT = 4
+BATCH_SIZE = 2560
+STEP_COUNT = 200
 WARMUP_STEP_COUNT = 10
 SIMILARITY_SCALE = 15
-VECTOR_LEARNING_RATE = 1.5e-3
-WEIGHT_LEARNING_RATE = 7e-3
-SHARED_LEARNING_RATE = 2e-3
+VECTOR_LEARNING_RATE = 2.2e-3
+WEIGHT_LEARNING_RATE = 1e-2
+WEIGHT_PREDICTOR_LEARNING_RATE = 2e-3
+PROJECTION_LEARNING_RATE = 1e-3
+
+
+def train_averaged_network(
+    initial_network: DualEncoderNetwork, sampler: PairSampler
+) -> DualEncoderNetwork:
+    """Return the mean of several short runs, which generalizes better than any one of them."""
+    average = AveragedModel(initial_network)
+    for _ in range(RUN_COUNT):
+        network = deepcopy(initial_network)
+        train_network(network, sampler)
+        average.update_parameters(network)
+    averaged_network: DualEncoderNetwork = average.module.eval()
+    return averaged_network
 
 
 def train_network(network: DualEncoderNetwork, sampler: PairSampler) -> None:
-    shared_parameters = [network.projection, *network.weight_predictor.parameters()]
     optimizer = torch.optim.Adam(
         [
             {"params": [network.vectors], "lr": VECTOR_LEARNING_RATE},
             {"params": [network.log_weights], "lr": WEIGHT_LEARNING_RATE},
-            {"params": shared_parameters, "lr": SHARED_LEARNING_RATE},
+            {"params": network.weight_predictor.parameters(), "lr": WEIGHT_PREDICTOR_LEARNING_RATE},
+            {"params": [network.projection], "lr": PROJECTION_LEARNING_RATE},
         ],
         fused=True,
     )
@@ -38,7 +55,6 @@ def train_network(network: DualEncoderNetwork, sampler: PairSampler) -> None:
         _compute_loss(network, sampler.sample_groups(BATCH_SIZE)).backward()
         optimizer.step()
         schedule.step()
-    network.eval()
 
 
 def _compute_loss(network: DualEncoderNetwork, groups: Sequence[Sequence[Pair]]) -> torch.Tensor:

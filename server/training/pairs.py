@@ -106,14 +106,14 @@ class PairSampler:
         return [task.sample_pair(title) for title in titles]
 
     def _sample_post(self, title: _EncodedTitle) -> Pair:
-        return self._pair_with_story(np.concatenate(self._random.choice(title.posts)), title)
+        return self._pair_with_answer(np.concatenate(self._random.choice(title.posts)), title)
 
     def _sample_heading(self, title: _EncodedTitle) -> Pair:
-        return self._pair_with_story(self._random.choice(title.headings), title)
+        return self._pair_with_answer(self._random.choice(title.headings), title)
 
     def _sample_post_excerpt(self, title: _EncodedTitle) -> Pair:
         excerpt, _ = self._split_excerpt(self._random.choice(title.posts), max_length=4)
-        return self._pair_with_story(excerpt, title)
+        return self._pair_with_answer(excerpt, title)
 
     def _sample_two_posts(self, title: _EncodedTitle) -> Pair:
         query, document = map(np.concatenate, self._random.sample(title.posts, 2))
@@ -140,11 +140,11 @@ class PairSampler:
     def _sample_tags(self, title: _EncodedTitle) -> Pair:
         tags = self._sample_items(title.tags, max_count=2)
         query = np.concatenate([self._random.choice(wordings) for wordings in tags])
-        return self._pair_with_story(query, title)
-
-    def _pair_with_story(self, query: TermIds, title: _EncodedTitle) -> Pair:
         story = self._random.choice(title.stories)
         return Pair(query, self._build_document(story, title), title.index)
+
+    def _pair_with_answer(self, query: TermIds, title: _EncodedTitle) -> Pair:
+        return Pair(query, self._build_document(title.stories[-1], title), title.index)
 
     def _build_document(self, story: Sentences, title: _EncodedTitle) -> TermIds:
         if self._random.random() < SYNOPSIS_PROBABILITY:

@@ -30,7 +30,7 @@ class Title:
     name: str
     year: int | None = None
     genres: list[str] = field(default_factory=list)
-    # Independent accounts of the plot.
+    # Accounts of the plot. If the title has posts, the last is their answer's document.
     stories: list[str] = field(default_factory=list)
     # Texts about the title that are worded independently of its first story.
     descriptions: list[str] = field(default_factory=list)

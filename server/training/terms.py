@@ -22,7 +22,6 @@ MIN_PHRASE_NPMI = 0.3
 MIN_NAME_CAPITALIZED_SHARE = 0.8
 # How much less a capitalized occurrence counts toward inclusion in the vocabulary.
 NAME_DISCOUNT = 0.7
-WHITENING_EXPONENT = 0.25
 
 _MID_SENTENCE_WORD = re.compile(r"(?<=[a-z,] )[A-Za-z]+")
 _STOP_WORDS = frozenset(STOPWORDS_EN)
@@ -116,7 +115,7 @@ def _select_phrases(
 
 
 def _whiten_vectors(vectors: Sequence[NDArray[np.float32]]) -> NDArray[np.float32]:
-    """Center, rotate to principal axes in descending order, and damp the dominant axes."""
+    """Center, rotate to principal axes in descending order, and equalize their variances."""
     centered = normalize_rows(np.stack(vectors) - np.mean(vectors, axis=0))
     variances, axes = np.linalg.eigh(centered.T @ centered)
-    return normalize_rows(centered @ (axes / variances**WHITENING_EXPONENT)[:, ::-1])
+    return normalize_rows(centered @ (axes / np.sqrt(variances))[:, ::-1])

@@ -44,7 +44,7 @@ class Encoder:
 
     def get_term_vectors(self, term_ids: NDArray[np.integer]) -> NDArray[np.float32]:
         """Return one unit vector per term id."""
-        vectors = self.quantized_vectors[term_ids].astype(np.float32)
+        vectors: NDArray[np.float32] = self.quantized_vectors[term_ids].astype(np.float32)
         vectors *= self._inverse_norms[term_ids, np.newaxis]
         return vectors
 
