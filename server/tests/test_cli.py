@@ -87,13 +87,20 @@ def test_openapi_needs_no_database(run_cli):
     assert "/search/meaning" in json.loads(result.stdout)["paths"]
 
 
-def test_serve_has_no_access_log_and_trusts_only_loopback_proxies(run_cli, monkeypatch):
+@pytest.fixture
+def default_uvicorn_options(run_cli, monkeypatch):
     options = {}
     monkeypatch.setattr(uvicorn, "run", lambda _, **arguments: options.update(arguments))
-
     run_cli("serve", TRUSTED_PROXIES=None)
+    return options
 
-    assert (options["access_log"], options["forwarded_allow_ips"]) == (False, "127.0.0.1,::1")
+
+def test_serve_has_no_access_log(default_uvicorn_options):
+    assert default_uvicorn_options["access_log"] is False
+
+
+def test_serve_trusts_only_loopback_proxies(default_uvicorn_options):
+    assert default_uvicorn_options["forwarded_allow_ips"] == "127.0.0.1,::1"
 
 
 @pytest.mark.parametrize(

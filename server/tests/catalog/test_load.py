@@ -74,6 +74,18 @@ def test_skip_invalid_lists_the_row_and_loads_the_others(load_records):
     assert "catalog.jsonl, line 1: field rating" in summary.format_lines()[0]
 
 
+def test_a_load_that_skips_every_row_names_the_first_problem(load_records):
+    with pytest.raises(CatalogError, match="line 1: field rating"):
+        load_records([create_record(rating=11)], skip_invalid=True)
+
+
+def test_the_summary_of_one_title_is_singular(load_records):
+    assert load_records([create_record()]).format_lines() == [
+        "Read 1 row: 1 added, 0 updated, 0 merged, 0 left out.",
+        "Published catalog version 1 with 1 title.",
+    ]
+
+
 def test_the_last_row_of_a_repeated_id_wins(load_records, read_published_titles):
     load_records([create_record(name="First"), create_record(name="Last")])
 

@@ -79,8 +79,11 @@ def test_every_title_has_a_popularity_and_an_attribution(published_titles):
     assert [t.id for t in published_titles if t.popularity is None or not t.attribution] == []
 
 
-def test_both_kinds_have_hidden_gems_and_seinfeld_is_not_one(published_titles):
-    gems = [title for title in published_titles if title.is_hidden_gem]
+def test_both_kinds_have_hidden_gems(published_titles):
+    assert {title.kind for title in published_titles if title.is_hidden_gem} == {"movie", "tv"}
 
-    assert {title.kind for title in gems} == {"movie", "tv"}
-    assert "Seinfeld" in {title.name for title in published_titles} - {gem.name for gem in gems}
+
+def test_seinfeld_is_not_a_hidden_gem(published_titles):
+    [seinfeld] = (title for title in published_titles if title.name == "Seinfeld")
+
+    assert not seinfeld.is_hidden_gem

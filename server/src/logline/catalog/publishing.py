@@ -35,8 +35,9 @@ def publish_version(
     """Build a version. It becomes visible when the transaction of `connection` commits."""
     title_count = record_store.count_titles(connection)
     if title_count == 0:
+        cause = f" Skipped {summary.skipped_inputs[0]}." if summary.skipped_inputs else ""
         raise CatalogError(
-            "There are no titles to publish. Load a file that has some, or use --starter."
+            f"There are no titles to publish.{cause} Load a file that has some, or use --starter."
         )
     version = reserve_version(connection.engine)
 

@@ -2,6 +2,10 @@ from collections import Counter
 from dataclasses import dataclass, field
 
 
+def _format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"
+
+
 @dataclass
 class JobSummary:
     """The outcome of a catalog job. Each row read is added, updated, merged or left out."""
@@ -24,7 +28,7 @@ class JobSummary:
         lines = [f"Skipped {message}" for message in self.skipped_inputs]
         if self.row_count:
             lines.append(
-                f"Read {self.row_count:,} rows: {self.added_count:,} added, "
+                f"Read {_format_count(self.row_count, 'row')}: {self.added_count:,} added, "
                 f"{self.updated_count:,} updated, {self.merged_count:,} merged, "
                 f"{self.left_out_counts.total():,} left out."
             )
@@ -33,8 +37,7 @@ class JobSummary:
                 for reason, count in self.left_out_counts.most_common()
             ]
         if self.poster_count:
-            lines.append(f"Stored {self.poster_count:,} posters.")
-        lines.append(
-            f"Published catalog version {self.version_number} with {self.title_count:,} titles."
-        )
+            lines.append(f"Stored {_format_count(self.poster_count, 'poster')}.")
+        titles = _format_count(self.title_count, "title")
+        lines.append(f"Published catalog version {self.version_number} with {titles}.")
         return lines
