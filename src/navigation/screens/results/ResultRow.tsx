@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectIsFavorite, selectIsInWatchLater } from '@/store/savedTitles/savedTitles.selectors'
 import { REFUSED_CHANGE_MESSAGE, toggleListEntry } from '@/store/savedTitles/savedTitles.thunks'
 import type { SearchResult } from '@/store/search/searchPages'
-import { joinFacts } from '@/utils/format'
+import { formatTag, joinFacts } from '@/utils/format'
 
 interface Props {
 	result: SearchResult
@@ -17,7 +17,8 @@ interface Props {
 }
 
 export const ResultRow = memo(function ResultRow({ result, onOpen }: Props) {
-	const { title, matchReasons } = result
+	const { title } = result
+	const matchReasons = result.matchReasons.map(formatTag)
 	const dispatch = useAppDispatch()
 	const { showToast } = useToast()
 	const isFavorite = useAppSelector(state => selectIsFavorite(state, title.id))

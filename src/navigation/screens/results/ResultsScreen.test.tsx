@@ -19,6 +19,19 @@ describe('a row', () => {
 		}
 	})
 
+	test('spells a match reason as the Filters sheet spells its vibe', async () => {
+		const { searchMeaning, dispatchAction } = await renderResults('heist', {
+			catalog: [buildTitle()]
+		})
+		const response = await searchMeaning.mock.results[0].value
+		const results = [{ ...response.results[0], matchReasons: ['Robots and ai'] }]
+		searchMeaning.mockResolvedValue({ ...response, results })
+
+		await dispatchAction(filtersChanged({ sort: 'rating' }))
+
+		expect(screen.getByText('Robots and AI')).toBeOnTheScreen()
+	})
+
 	test('shows the genres when it has no match reason', async () => {
 		await renderResults('heat', { mode: 'exact', catalog: [buildTitle()] })
 
