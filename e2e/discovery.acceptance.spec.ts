@@ -110,7 +110,9 @@ test('a reversed year range disables Apply and shows a message', async ({ page }
 	await page.getByLabel('To year').fill('2010')
 
 	await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled()
-	await expect(page.getByText("The start year can't be after the end year")).toBeInViewport()
+	await expect(page.getByText("The start year can't be after the end year")).toBeInViewport({
+		ratio: 1
+	})
 })
 
 test('a server that refuses connections gives the error state, and Retry recovers', async ({

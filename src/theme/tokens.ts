@@ -29,6 +29,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography
 
+export const MAX_FONT_SCALE = 2
+
 /** Font scale limit for labels in controls of fixed width, such as tabs and segments. */
 export const COMPACT_MAX_FONT_SCALE = 1.3
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles'
 
 import type { IconName } from '@/assets/icons/icons'
 import type { ColorName } from '@/theme/themes'
+import { MAX_FONT_SCALE } from '@/theme/tokens'
 
 import { AppText } from './AppText'
 import { Icon } from './Icon'
@@ -25,6 +26,7 @@ interface Props {
 	icon?: IconName
 	disabled?: boolean
 	accessibilityLabel?: string
+	maxFontScale?: number
 	style?: StyleProp<ViewStyle>
 }
 
@@ -36,6 +38,7 @@ export function Button({
 	icon,
 	disabled = false,
 	accessibilityLabel = label,
+	maxFontScale = MAX_FONT_SCALE,
 	style
 }: Props) {
 	const { fill, content } = VARIANT_COLORS[variant]
@@ -47,7 +50,11 @@ export function Button({
 			onPress={onPress}
 			style={[styles.button(fill, isSmall), style]}>
 			{icon && <Icon name={icon} size={isSmall ? 18 : 22} color={content} />}
-			<AppText variant={isSmall ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
+			<AppText
+				variant={isSmall ? 'label' : 'bodyStrong'}
+				color={content}
+				maxFontSizeMultiplier={maxFontScale}
+				style={styles.label}>
 				{label}
 			</AppText>
 		</Touchable>

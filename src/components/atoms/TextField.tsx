@@ -2,6 +2,8 @@ import type { Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 
+import { MAX_FONT_SCALE } from '@/theme/tokens'
+
 export interface TextFieldProps extends TextInputProps {
 	ref?: Ref<TextInput>
 	hasError?: boolean
@@ -16,7 +18,7 @@ export function TextField({ hasError = false, isBare = false, style, ...props }:
 			placeholderTextColor={theme.colors.textSecondary}
 			cursorColor={theme.colors.accent}
 			keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-			maxFontSizeMultiplier={2}
+			maxFontSizeMultiplier={MAX_FONT_SCALE}
 			{...props}
 			style={[styles.input, !isBare && styles.filled(hasError), style]}
 		/>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { Button } from '@/components/atoms/Button'
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
 
 type Action = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'disabled'>
 
@@ -23,9 +24,18 @@ export function ActionBar({ primaryAction, secondaryAction, children }: Props) {
 				{children}
 				<View style={styles.buttons}>
 					{secondaryAction && (
-						<Button {...secondaryAction} variant='secondary' style={styles.secondaryButton} />
+						<Button
+							{...secondaryAction}
+							variant='secondary'
+							maxFontScale={COMPACT_MAX_FONT_SCALE}
+							style={styles.secondaryButton}
+						/>
 					)}
-					<Button {...primaryAction} style={styles.primaryButton} />
+					<Button
+						{...primaryAction}
+						maxFontScale={COMPACT_MAX_FONT_SCALE}
+						style={styles.primaryButton}
+					/>
 				</View>
 			</View>
 		</View>

@@ -40,10 +40,10 @@ export function ActionButton({ icon, label, onPress, isActive = false, role = 'b
 const styles = StyleSheet.create(theme => ({
 	button: {
 		flexGrow: 1,
-		flexShrink: 1,
 		minWidth: theme.sizes.touchTarget,
 		alignItems: 'center',
 		gap: theme.spacing.xs,
+		paddingHorizontal: theme.spacing.xs,
 		paddingVertical: theme.spacing.sm
 	},
 	label: { textAlign: 'center' }

@@ -1,10 +1,11 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import type { IconName } from '@/assets/icons/icons'
 import { AppText } from '@/components/atoms/AppText'
 import { Button, type ButtonVariant } from '@/components/atoms/Button'
 import { Icon } from '@/components/atoms/Icon'
+import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
 
 export interface EmptyStateAction {
 	label: string
@@ -22,11 +23,15 @@ interface Props {
 
 /** An empty or error state. Fills its parent and scrolls when it does not fit. */
 export function EmptyState({ icon, title, message, actions = [] }: Props) {
+	// With large text, the icon would push the first action out of view.
+	const hasIcon = useWindowDimensions().fontScale < STACKED_LAYOUT_FONT_SCALE
 	return (
 		<ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.container}>
-			<View style={styles.iconCircle}>
-				<Icon name={icon} size={34} color='onAccentSurface' />
-			</View>
+			{hasIcon && (
+				<View style={styles.iconCircle}>
+					<Icon name={icon} size={34} color='onAccentSurface' />
+				</View>
+			)}
 			<View aria-live='polite' style={styles.texts}>
 				<AppText variant='heading' role='heading' style={styles.centered}>
 					{title}

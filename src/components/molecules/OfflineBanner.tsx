@@ -7,8 +7,15 @@ import { Icon } from '@/components/atoms/Icon'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { selectIsOnline } from '@/store/connectivity/connectivity.slice'
 import { useAppSelector } from '@/store/hooks'
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
 
 const HEADING = "You're offline"
+
+/** The banner does not scroll, so at 200% it would take a third of a small screen. */
+const TEXT_PROPS = {
+	color: 'onDangerSurface',
+	maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE
+} as const
 
 /** Renders nothing while the device is online. */
 export function OfflineBanner({ message }: { message?: string }) {
@@ -20,11 +27,11 @@ export function OfflineBanner({ message }: { message?: string }) {
 		<View role='alert' accessible style={styles.banner}>
 			<Icon name='wifiOff' size={20} color='onDangerSurface' />
 			<View style={styles.texts}>
-				<AppText variant='label' color='onDangerSurface'>
+				<AppText variant='label' {...TEXT_PROPS}>
 					{HEADING}
 				</AppText>
 				{message && (
-					<AppText variant='caption' color='onDangerSurface'>
+					<AppText variant='caption' {...TEXT_PROPS}>
 						{message}
 					</AppText>
 				)}

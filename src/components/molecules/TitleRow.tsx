@@ -69,7 +69,7 @@ export function TitleRow({
 				</View>
 				<View style={styles.details(size === 'compact')}>
 					<View style={styles.nameLine}>
-						<AppText variant='heading' numberOfLines={2} style={styles.name}>
+						<AppText variant='heading' numberOfLines={4} style={styles.name}>
 							{title.name}
 						</AppText>
 						{isWatchLater && <Icon name='bookmarkFill' size={20} color='accent' />}

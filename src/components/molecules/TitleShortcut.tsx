@@ -22,7 +22,7 @@ export function TitleShortcut({ title, label = title.name, onPress }: Props) {
 		<Touchable onPress={() => onPress(title)} style={styles.card}>
 			<Poster title={title} width={36} />
 			<View style={styles.texts}>
-				<AppText variant='bodyStrong' numberOfLines={2}>
+				<AppText variant='bodyStrong' numberOfLines={4}>
 					{label}
 				</AppText>
 				<AppText variant='caption' color='textSecondary'>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
 
 interface Props {
 	isVisible: boolean
@@ -33,9 +34,13 @@ export function DialogFrame({ isVisible, title, onDismiss, children }: Props) {
 					<View onAccessibilityEscape={onDismiss} style={styles.card}>
 						<ScrollView
 							alwaysBounceVertical={false}
+							persistentScrollbar
 							keyboardShouldPersistTaps='handled'
 							contentContainerStyle={styles.content}>
-							<AppText variant='title' role='heading'>
+							<AppText
+								variant='title'
+								role='heading'
+								maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
 								{title}
 							</AppText>
 							{children}

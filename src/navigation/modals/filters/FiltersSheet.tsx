@@ -20,7 +20,7 @@ import {
 } from '@/store/filters/filters.slice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectDefaultDepth } from '@/store/settings/settings.slice'
-import { spacing } from '@/theme/tokens'
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { CheckboxRow } from './CheckboxRow'
 import { ChipGroup } from './ChipGroup'
@@ -159,7 +159,11 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 					secondaryAction={{ label: 'Reset', onPress: resetDraft }}>
 					{/* The fields and their error may be scrolled out of view. */}
 					{yearError && (
-						<AppText variant='caption' color='textSecondary' style={styles.applyHint}>
+						<AppText
+							variant='caption'
+							color='textSecondary'
+							maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+							style={styles.applyHint}>
 							Check the years to apply
 						</AppText>
 					)}
@@ -170,7 +174,7 @@ export function FiltersSheet({ navigation }: RootScreenProps<'Filters'>) {
 }
 
 const styles = StyleSheet.create(theme => ({
-	sections: { gap: theme.spacing.sm, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+	sections: { gap: theme.spacing.xs, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
 	applyHint: { paddingHorizontal: theme.spacing.lg, textAlign: 'right' },
 	checkboxes: { gap: theme.spacing.sm, paddingTop: theme.spacing.md }
 }))

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 /**
  * Lists `featured` options first. While collapsed, it adds only the options that are selected or
- * were selected when it collapsed, so that deselecting one does not remove it from under the finger.
+ * were selected when it collapsed, so that deselecting one does not change the layout.
  */
 export function useCollapsibleOptions<Option>(
 	options: readonly Option[],

@@ -104,7 +104,10 @@ export function QuickPicksScreen({ navigation, route }: RootScreenProps<'QuickPi
 					))}
 					{picks.length === 0 && (
 						<View style={styles.placeholder}>
-							<AppText variant='callout' color='textSecondary'>
+							<AppText
+								variant='callout'
+								color='textSecondary'
+								maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
 								Your picks appear here
 							</AppText>
 						</View>

@@ -49,7 +49,7 @@ export function QueryHistory({ mode, onSelect }: Props) {
 				action={hasHistory ? clearAction : undefined}
 			/>
 			{(hasHistory ? recentQueries : EXAMPLE_QUERIES[mode]).map(text => (
-				<View key={text} style={styles.row}>
+				<View key={text} style={styles.row(hasHistory)}>
 					<Touchable disabled={!isOnline} onPress={() => onSelect(text)} style={styles.query}>
 						<Icon name={hasHistory ? 'history' : 'search'} size={20} color='textSecondary' />
 						<AppText numberOfLines={2} style={styles.text}>
@@ -72,7 +72,11 @@ export function QueryHistory({ mode, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create(theme => ({
-	row: { flexDirection: 'row', alignItems: 'center', marginRight: -theme.spacing.md },
+	row: (hasButton: boolean) => ({
+		flexDirection: 'row',
+		alignItems: 'center',
+		marginRight: hasButton ? -theme.spacing.md : 0
+	}),
 	query: {
 		flex: 1,
 		flexDirection: 'row',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import type { CreditEntry } from '@/api/title'
 import { AppText } from '@/components/atoms/AppText'
 import { SectionHeader } from '@/components/molecules/SectionHeader'
+import { MAX_FONT_SCALE } from '@/theme/tokens'
 import { capitalize } from '@/utils/format'
 
 /** On common phone widths the last visible avatar is cut off, which shows that the list scrolls. */
@@ -50,7 +51,7 @@ function Credit({ credit: { person, role, character } }: { credit: CreditEntry }
 			accessible
 			testID='credit'
 			aria-label={caption ? `${person}, ${caption}` : person}
-			style={[styles.credit, { width: CREDIT_WIDTH * fontScale }]}>
+			style={[styles.credit, { width: CREDIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}>
 			<View style={styles.avatar}>
 				<AppText variant='heading' color='textSecondary' allowFontScaling={false}>
 					{getInitials(person)}

@@ -34,6 +34,15 @@ test.each([
 	expect(screen.getByText(expectedFacts)).toBeOnTheScreen()
 })
 
+test('at 200% text the facts have the full width, below the poster', async () => {
+	setWindow({ fontScale: 2 })
+
+	await renderTitleDetail()
+
+	expect(screen.getByText('Crime · Drama')).toBeOnTheScreen()
+	expect(within(screen.getByTestId('poster-row')).queryByText('Crime · Drama')).toBeNull()
+})
+
 test('marks a hidden gem', async () => {
 	await renderTitleDetail({ isHiddenGem: true })
 

@@ -109,5 +109,5 @@ const styles = StyleSheet.create(theme => ({
 	},
 	sideColumn: { width: SIDE_COLUMN_WIDTH, gap: theme.spacing.md },
 	mainColumn: { flex: 1, gap: theme.spacing.md },
-	actions: { flexDirection: 'row', marginHorizontal: -theme.spacing.sm }
+	actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -theme.spacing.sm }
 }))

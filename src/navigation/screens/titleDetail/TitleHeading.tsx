@@ -33,8 +33,9 @@ interface TitleHeadingProps {
 
 export function TitleHeading({ title, hasPoster }: TitleHeadingProps) {
 	const { width, fontScale } = useWindowDimensions()
+	const isStacked = hasPoster && fontScale >= STACKED_LAYOUT_FONT_SCALE
 	const variantBesidePoster =
-		hasPoster && fontScale < STACKED_LAYOUT_FONT_SCALE
+		hasPoster && !isStacked
 			? findVariantBesidePoster(title.name, (width - RESERVED_WIDTH) / fontScale)
 			: null
 	const name = (
@@ -52,10 +53,11 @@ export function TitleHeading({ title, hasPoster }: TitleHeadingProps) {
 				{hasPoster && <FramedPoster title={title} width={POSTER_WIDTH} />}
 				<View style={styles.summary}>
 					{(variantBesidePoster || !hasPoster) && name}
-					<Facts title={title} />
+					{!isStacked && <Facts title={title} />}
 				</View>
 			</View>
 			{hasPoster && !variantBesidePoster && name}
+			{isStacked && <Facts title={title} />}
 		</View>
 	)
 }
@@ -64,7 +66,7 @@ function Facts({ title }: { title: Title }) {
 	// A season count already identifies a show.
 	const kind = title.kind === 'tv' && !title.seasons ? formatKind(title.kind) : null
 	return (
-		<>
+		<View style={styles.factLines}>
 			<View style={styles.facts}>
 				<Rating value={title.rating} />
 				{title.certification && <Badge label={title.certification} />}
@@ -85,7 +87,7 @@ function Facts({ title }: { title: Title }) {
 					</AppText>
 				</View>
 			)}
-		</>
+		</View>
 	)
 }
 
@@ -93,6 +95,7 @@ const styles = StyleSheet.create(theme => ({
 	heading: { gap: theme.spacing.md, marginBottom: theme.spacing.xs },
 	posterRow: { flexDirection: 'row', gap: theme.spacing.lg },
 	summary: { flex: 1, justifyContent: 'flex-end', gap: theme.spacing.xs },
+	factLines: { gap: theme.spacing.xs },
 	facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 	hiddenGem: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs }
 }))
