@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
 import {
 	applyFilters,
+	collectRowLabels,
 	getQueryField,
 	getResultRows,
 	openFilters,
@@ -81,4 +82,27 @@ test('dragging the Filters sheet down closes it', async ({ page, openApp }) => {
 	await page.mouse.up()
 
 	await expect(page.getByRole('dialog', { name: 'Filters' })).toBeHidden()
+})
+
+test('the Filters sheet applies its draft with reduced motion', async ({ page, openApp }) => {
+	await page.emulateMedia({ reducedMotion: 'reduce' })
+	await openApp()
+
+	await applyFilters(page, () => selectRadio(page, 'TV'))
+
+	await expect(page.getByRole('button', { name: 'Remove TV only' })).toBeVisible()
+})
+
+test('Exact mode pages through filtered names up to the depth', async ({ page, openApp }) => {
+	await openApp()
+	await selectRadio(page, 'Exact')
+	await applyFilters(page, async () => {
+		await selectRadio(page, 'Movies')
+		await selectRadio(page, 'Top 25')
+	})
+
+	await submitQuery(page, 'man')
+
+	const labels = await collectRowLabels(page)
+	expect(labels.filter(label => label.includes(', Movie'))).toHaveLength(25)
 })
