@@ -18,6 +18,8 @@ const screenshotProjects = (['dark', 'light'] as const).flatMap(colorScheme =>
 	}))
 )
 
+const DARK_PHONE = { ...REGULAR_PHONE, colorScheme: 'dark', deviceScaleFactor: 2 } as const
+
 export default defineConfig<DeviceOptions>({
 	globalSetup: './e2e/support/globalSetup.ts',
 	outputDir: path.join(RUN_DIRECTORY, 'results'),
@@ -33,7 +35,18 @@ export default defineConfig<DeviceOptions>({
 		screenshot: 'only-on-failure'
 	},
 	projects: [
-		{ name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**', use: REGULAR_PHONE },
-		...screenshotProjects
+		{
+			name: 'e2e',
+			testDir: 'e2e',
+			testIgnore: ['**/readme/**', '**/screenshots/**'],
+			use: REGULAR_PHONE
+		},
+		...screenshotProjects,
+		{
+			name: 'dark-390x844-large-text',
+			testDir: 'e2e/screenshots',
+			use: { ...DARK_PHONE, fontScale: 2 }
+		},
+		{ name: 'readme', testDir: 'e2e/readme', use: DARK_PHONE }
 	]
 })

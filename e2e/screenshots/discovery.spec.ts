@@ -131,6 +131,23 @@ test('Results', async ({ page, openApp, captureScreen }) => {
 	await captureScreen('results-similar')
 })
 
+test('Results without a match for the picks or the inferred filters', async ({
+	page,
+	openApp,
+	captureScreen
+}) => {
+	await openApp()
+	await pressButton(page, 'Cozy')
+	for (const name of ['Documentary', 'Western']) await page.getByRole('checkbox', { name }).click()
+	await pressButton(page, 'Show results')
+	await page.getByText('No matches').waitFor()
+	await captureScreen('results-no-match-picks')
+
+	await submitQuery(page, 'qzxv wkjj, not horror')
+	await page.getByText('Search more widely').waitFor()
+	await captureScreen('results-no-match-inferred')
+})
+
 test('Results while loading', async ({ page, openApp, captureScreen }) => {
 	await openApp({ failure: 'timeout' })
 	await submitQuery(page, 'heist gone wrong')

@@ -1,11 +1,14 @@
 import path from 'node:path'
 import { test as base, expect, type Page } from '@playwright/test'
 import type { PreviewOptions } from '../../dev/preview/previewOptions'
+import { emulateFontScale } from './fontScale'
 import { DEFAULT_API, RUN_DIRECTORY } from './settings'
 
 export interface DeviceOptions {
 	/** Safe-area insets of the emulated phone. */
 	insets: Pick<PreviewOptions, 'insetTop' | 'insetBottom'>
+	/** The system's text size, where 1 is the default. */
+	fontScale: number
 }
 
 interface Fixtures {
@@ -16,7 +19,7 @@ interface Fixtures {
 }
 
 /** Longer than the app's longest transition. JavaScript animations emit no event at their end. */
-const TRANSITION_SETTLE_MS = 450
+export const TRANSITION_SETTLE_MS = 450
 
 const API_URL_PATTERN = /\/(search|titles|posters)\//
 
@@ -28,8 +31,10 @@ async function setApiReachable(page: Page, isReachable: boolean): Promise<void> 
 
 export const test = base.extend<DeviceOptions & Fixtures>({
 	insets: [{}, { option: true }],
+	fontScale: [1, { option: true }],
 
-	page: async ({ page }, use) => {
+	page: async ({ page, fontScale }, use) => {
+		if (fontScale !== 1) await emulateFontScale(page, fontScale)
 		const uncaughtErrors: Error[] = []
 		page.on('pageerror', error => uncaughtErrors.push(error))
 		await use(page)
