@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from logline.search.router import router as search_router
+from logline.serving.allocator import configure_allocator
 from logline.serving.catalog import create_serving_engine
 from logline.serving.error_responses import CONTENT_TOO_LARGE, add_error_handlers, describe_errors
 from logline.serving.health import router as health_router
@@ -27,6 +28,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         configure_logging()
+        configure_allocator()
         app_settings.posters_directory.mkdir(parents=True, exist_ok=True)
         engine = create_serving_engine(app_settings.database_url)
         app.state.catalog_watcher = watcher = CatalogWatcher(app_settings, engine)

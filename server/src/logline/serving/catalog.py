@@ -9,22 +9,23 @@ from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
-from logline.database import CONNECT_TIMEOUT_SECONDS, POOL_SIZE, create_database_engine
+from logline.database import CONNECT_TIMEOUT_SECONDS, create_database_engine
 from logline.errors import CatalogUnavailableError
 from logline.index.search_index import SearchIndex
 from logline.titles import repository
 from logline.titles.schemas import Title
 from logline.titles.version import CatalogVersion
 
-# More threads only contend for the interpreter lock and hold more memory. One connection of the
-# pool remains for the catalog watcher.
-MAX_CONCURRENT_REQUESTS = POOL_SIZE - 1
+# More threads would only contend for the interpreter lock and hold more memory.
+MAX_CONCURRENT_REQUESTS = 4
 
 
 def create_serving_engine(database_url: str) -> Engine:
     """Create an engine that reads in one round trip: immutable rows need no transaction."""
     return create_database_engine(
         database_url,
+        # The additional connection is the catalog watcher's.
+        pool_size=MAX_CONCURRENT_REQUESTS + 1,
         isolation_level="AUTOCOMMIT",
         pool_pre_ping=False,
         connect_args={
