@@ -31,6 +31,9 @@ export type TextVariant = keyof typeof typography
 
 export const MAX_FONT_SCALE = 2
 
+/** Font scale limit for the largest text, where one long word could exceed a 320-point screen. */
+export const HEADLINE_MAX_FONT_SCALE = 1.5
+
 /** Font scale limit for labels in controls of fixed width, such as tabs and segments. */
 export const COMPACT_MAX_FONT_SCALE = 1.3
 

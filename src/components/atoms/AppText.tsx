@@ -2,7 +2,7 @@ import { Text, type TextProps } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import type { ColorName } from '@/theme/themes'
-import { MAX_FONT_SCALE, type TextVariant } from '@/theme/tokens'
+import { HEADLINE_MAX_FONT_SCALE, MAX_FONT_SCALE, type TextVariant } from '@/theme/tokens'
 
 interface Props extends TextProps {
 	variant?: TextVariant
@@ -10,8 +10,7 @@ interface Props extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: Props) {
-	// At 200%, one long word in the largest variant would be wider than a 320-point screen.
-	const maxFontScale = variant === 'display' ? 1.5 : MAX_FONT_SCALE
+	const maxFontScale = variant === 'display' ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE
 	return (
 		<Text
 			maxFontSizeMultiplier={maxFontScale}

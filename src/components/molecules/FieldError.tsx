@@ -1,14 +1,12 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
 import { Icon } from '@/components/atoms/Icon'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 export function FieldError({ message }: { message: string }) {
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(message)
-	}, [message])
+	useAnnouncement(message)
 	return (
 		<View role='alert' accessible style={styles.error}>
 			<Icon name='error' size={16} color='danger' />

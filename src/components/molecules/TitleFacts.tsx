@@ -8,12 +8,14 @@ import { Rating } from '@/components/atoms/Rating'
 import { formatKind, formatLength, joinFacts } from '@/utils/format'
 
 export function TitleFacts({ title }: { title: Title }) {
+	// A no-break space keeps "2h 50m" on one line.
+	const length = formatLength(title)?.replace(' ', '\u00A0')
 	return (
 		<View style={styles.facts}>
 			<Rating value={title.rating} />
 			<Badge label={formatKind(title.kind)} />
 			<AppText variant='caption' color='textSecondary' style={styles.text}>
-				{joinFacts([title.year, title.certification, formatLength(title)])}
+				{joinFacts([title.year, title.certification, length])}
 			</AppText>
 		</View>
 	)

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 
 import { AppText } from '@/components/atoms/AppText'
-import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens'
+import { HEADLINE_MAX_FONT_SCALE } from '@/theme/tokens'
 
 interface Props {
 	isVisible: boolean
@@ -40,7 +40,7 @@ export function DialogFrame({ isVisible, title, onDismiss, children }: Props) {
 							<AppText
 								variant='title'
 								role='heading'
-								maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+								maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}>
 								{title}
 							</AppText>
 							{children}
