@@ -1,10 +1,12 @@
 import pytest
 
-from logline.encoder import encode_term_frequencies, score_term_matches
+from logline.encoder import compute_term_rarities, encode_term_frequencies, score_term_matches
 
 
 def score_documents(encoder, query, documents):
-    return score_term_matches(encoder, query, encode_term_frequencies(encoder, documents))
+    term_frequencies = encode_term_frequencies(encoder, documents)
+    rarities = compute_term_rarities(term_frequencies)
+    return score_term_matches(encoder, query, term_frequencies, rarities)
 
 
 def test_similar_term_scores_between_an_exact_and_an_unrelated_term(encoder):
@@ -33,11 +35,10 @@ def test_heavier_query_term_counts_more(create_encoder):
     assert ghost == pytest.approx(3 * ship)
 
 
-def test_score_does_not_depend_on_other_documents(encoder):
-    [alone] = score_documents(encoder, "ship", ["boat"])
-    _, among_others = score_documents(encoder, "ship", ["ship ghost desert", "boat"])
+def test_term_that_most_candidates_have_counts_less(encoder):
+    ghost, ship, *_ = score_documents(encoder, "ghost ship", ["ghost", *["ship"] * 9])
 
-    assert alone == among_others
+    assert ghost > ship
 
 
 @pytest.mark.parametrize(("query", "document"), [("unknown", "ship"), ("ship", "unknown")])

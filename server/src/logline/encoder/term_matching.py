@@ -35,10 +35,25 @@ def encode_term_frequencies(encoder: Encoder, texts: Sequence[str]) -> csr_array
     )
 
 
+def compute_term_rarities(term_frequencies: csr_array) -> NDArray[np.float32]:
+    """Return each term's inverse document frequency among the rows of `term_frequencies`."""
+    row_count, term_count = term_frequencies.shape
+    document_counts = np.zeros(term_count, dtype=np.int32)
+    np.add.at(document_counts, term_frequencies.indices, 1)
+    return np.log((row_count + 1) / (document_counts + 1), dtype=np.float32)
+
+
 def score_term_matches(
-    encoder: Encoder, query: str, term_frequencies: csr_array
+    encoder: Encoder,
+    query: str,
+    term_frequencies: csr_array,
+    catalog_rarities: NDArray[np.float32],
 ) -> NDArray[np.float32]:
-    """Return, per row of `term_frequencies`, the weighted share of `query` that it matches."""
+    """Return, per row of `term_frequencies`, the weighted share of `query` that it matches.
+
+    The rows are the leading candidates. A term that is much more frequent among them than in the
+    catalog has already selected them and cannot tell them apart, so it counts for less.
+    """
     term_ids, counts = encoder.vocabulary.count_terms(query)
     weights = encoder.query_weights[term_ids] * counts**TERM_FREQUENCY_EXPONENT
     heaviest = np.argsort(weights)[-MAX_QUERY_TERM_COUNT:]
@@ -46,6 +61,8 @@ def score_term_matches(
 
     soft_frequencies = (term_frequencies @ _build_match_matrix(encoder, term_ids)).toarray()
     saturated = soft_frequencies / (soft_frequencies + SATURATION)
+    candidate_rarities = -np.log((saturated.sum(axis=0) + 1) / (len(saturated) + 2))
+    weights *= candidate_rarities / np.sqrt(catalog_rarities[term_ids] + 1)
     return np.asarray(saturated @ (weights / weights.sum()), dtype=np.float32)
 
 

@@ -36,6 +36,9 @@ class Vocabulary:
     def __contains__(self, term: str) -> bool:
         return term in self._term_ids
 
+    def find_term_id(self, term: str) -> int | None:
+        return self._term_ids.get(term)
+
     def get_term_ids(self, text: str) -> NDArray[np.int32]:
         """Return one id per occurrence of a known word or phrase in `text`, words first."""
         words = tokenize(text)

@@ -8,7 +8,12 @@ from typing import Self
 import numpy as np
 from scipy.sparse import csr_array, vstack
 
-from logline.encoder import encode_term_frequencies, load_encoder, score_term_matches
+from logline.encoder import (
+    compute_term_rarities,
+    encode_term_frequencies,
+    load_encoder,
+    score_term_matches,
+)
 from logline.index.arrays import Floats, Rows, map_array
 from logline.index.documents import get_story_text
 from logline.index.vectors import VectorIndex, write_vector_index
@@ -22,6 +27,7 @@ SPARSE_ARRAY_NAMES = ("data", "indices", "indptr")
 class StoryIndex:
     vectors: VectorIndex
     term_frequencies: csr_array
+    term_rarities: Floats
     # How near each story is to queries in general, which makes its nearness to one less telling.
     hubness: Floats
     # The natural logarithm of the word count.
@@ -35,13 +41,16 @@ class StoryIndex:
         return cls(
             vectors=vectors,
             term_frequencies=csr_array((data, indices, offsets), shape=shape),
+            term_rarities=map_array(directory / "term_rarities.npy"),
             hubness=map_array(directory / "hubness.npy"),
             log_lengths=map_array(directory / "log_lengths.npy"),
         )
 
     def score_term_coverage(self, text: str, rows: Rows) -> Floats:
         """Return the share of `text` that each row's story has the same or similar terms for."""
-        return score_term_matches(load_encoder(), text, self.term_frequencies[rows])
+        return score_term_matches(
+            load_encoder(), text, self.term_frequencies[rows], self.term_rarities
+        )
 
 
 class StoryIndexBuilder:
@@ -63,6 +72,7 @@ class StoryIndexBuilder:
         hubness = [load_encoder().measure_hubness(batch) for batch in self._vectors]
         np.save(directory / "hubness.npy", np.concatenate(hubness))
         term_frequencies = vstack(self._term_frequencies, format="csr")
+        np.save(directory / "term_rarities.npy", compute_term_rarities(term_frequencies))
         for name in SPARSE_ARRAY_NAMES:
             np.save(directory / f"{name}.npy", getattr(term_frequencies, name))
         write_vector_index(np.concatenate(self._vectors), directory)

@@ -36,7 +36,7 @@ class VectorIndex:
         """Return the exact cosine similarity of each of `rows`."""
         if len(rows) > FULL_SCAN_SHARE * len(self.vectors):
             return (self.vectors @ query_vector)[rows]
-        return self.vectors[rows] @ query_vector
+        return self.vectors.take(rows, axis=0) @ query_vector
 
     def find_nearest_rows(self, query_vector: Floats, mask: Mask, count: int) -> Rows:
         """Return up to `count` rows of `mask` that are approximately nearest, unordered."""

@@ -70,7 +70,9 @@ def test_mood_results_include_little_known_titles(starter):
     assert any(title["isHiddenGem"] for title in starter.find_titles("cozy"))
 
 
-@pytest.mark.parametrize("text", ["asdf qwer zxcv", "xkcdq blorf", "qwerty", "sdfsdf", "%%% ^^^"])
+@pytest.mark.parametrize(
+    "text", ["asdf qwer zxcv", "xkcdq blorf", "lorem ipsum dolor", "qwerty", "sdfsdf", "%%% ^^^"]
+)
 def test_gibberish_finds_nothing(starter, text):
     assert starter.find_titles(text) == []
 

@@ -5,17 +5,16 @@ from logline.titles.schemas import IndexedTitle
 
 MATURE_CERTIFICATIONS = frozenset({Certification.R, Certification.NC_17, Certification.TV_MA})
 
-DEFAULT_MIN_PROBABILITY = 0.55
+DEFAULT_MIN_PROBABILITY = 0.78
 # The classifier overestimates the moods that depend on a title's treatment of its subject.
 MIN_PROBABILITIES: dict[str, float] = {
-    Mood.COZY: 0.6,
-    Mood.DARK: 0.6,
-    Mood.EPIC: 0.7,
-    Mood.FEEL_GOOD: 0.65,
-    Mood.INSPIRING: 0.65,
-    Mood.MIND_BENDING: 0.75,
-    Mood.NOSTALGIC: 0.75,
-    Mood.TEARJERKER: 0.7,
+    Mood.DARK: 0.85,
+    Mood.EPIC: 0.88,
+    Mood.FEEL_GOOD: 0.84,
+    Mood.INSPIRING: 0.88,
+    Mood.MIND_BENDING: 0.84,
+    Mood.NOSTALGIC: 0.88,
+    Mood.TEARJERKER: 0.9,
 }
 # A title that has genres needs one of these.
 REQUIRED_GENRES: dict[str, set[Genre]] = {

@@ -17,8 +17,8 @@ from logline.titles.schemas import IndexedTitle
 
 MAX_MOOD_COUNT = 3
 MAX_VIBE_COUNT = 5
-MIN_VIBE_PROBABILITY = 0.82
-MIN_BEST_VIBE_PROBABILITY = 0.68
+MIN_VIBE_PROBABILITY = 0.88
+MIN_BEST_VIBE_PROBABILITY = 0.73
 
 
 def tag_titles(titles: list[IndexedTitle]) -> list[IndexedTitle]:

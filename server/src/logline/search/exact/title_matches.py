@@ -9,7 +9,7 @@ from logline.search.exact.candidates import select_similar_entries
 from logline.search.exact.costs import compute_misspelling_costs, compute_title_costs
 from logline.search.exact.query import parse_name_queries
 
-MAX_TEXT_LENGTH = 100
+MAX_TEXT_LENGTH = 70
 MAX_MATCH_COUNT = 3
 MAX_COST_DIFFERENCE = 2.5
 # The limit on a match's total cost, most of which is the title's obscurity if the name is right.

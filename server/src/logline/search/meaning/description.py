@@ -1,8 +1,11 @@
 """The analysis of a query's words."""
 
 from dataclasses import dataclass
+from functools import cache
 
-from logline.encoder import tokenize
+import numpy as np
+
+from logline.encoder import load_encoder, tokenize
 from logline.index.keywords import STOP_WORDS
 from logline.index.label_phrases import find_label_phrases
 from logline.index.tokens import TokenIndex
@@ -18,6 +21,7 @@ REQUEST_WORDS = frozenset(
     )
 )
 MAX_UNKNOWN_WORD_SHARE = 0.5
+FREQUENT_WORD_COUNT = 2000
 
 
 @dataclass(frozen=True)
@@ -30,6 +34,8 @@ class Description:
     # The words that say something of a title, and those among them that name no label.
     content_words: list[str]
     detail_words: list[str]
+    # The detail words' summed specificity.
+    detail_count: float
     is_gibberish: bool
 
     @property
@@ -39,7 +45,8 @@ class Description:
 
 
 def analyze_description(text: str, keywords: TokenIndex) -> Description:
-    words = [correct_word(word, keywords) for word in tokenize(text)]
+    typed_words = tokenize(text)
+    words = [correct_word(word, keywords) for word in typed_words]
     phrases = find_label_phrases(words)
     label_positions = {
         position for phrase in phrases for position in range(phrase.start, phrase.end)
@@ -53,6 +60,9 @@ def analyze_description(text: str, keywords: TokenIndex) -> Description:
         word for position, word in content_words.items() if position not in label_positions
     ]
     unknown_count = sum(not is_known_word(word, keywords) for word in detail_words)
+    if unknown_count:
+        # Gibberish is often near some word, so beside an unknown word a correction proves little.
+        unknown_count += len(set(content_words.values()) - set(typed_words))
     has_only_symbols = not words and bool(text.strip(" ,.;"))
     return Description(
         text=" ".join(words),
@@ -60,6 +70,21 @@ def analyze_description(text: str, keywords: TokenIndex) -> Description:
         labels=list(dict.fromkeys(phrase.label for phrase in phrases)),
         content_words=list(dict.fromkeys(content_words.values())),
         detail_words=list(dict.fromkeys(detail_words)),
+        detail_count=sum(map(measure_specificity, set(detail_words))),
         is_gibberish=unknown_count > MAX_UNKNOWN_WORD_SHARE * len(content_words)
         or has_only_symbols,
     )
+
+
+def measure_specificity(word: str) -> float:
+    """Return 1 for a word such as "island" or a name, and less for "wrong" or "guy"."""
+    encoder = load_encoder()
+    term_id = encoder.vocabulary.find_term_id(word)
+    if term_id is None:
+        return 1
+    return min(float(encoder.query_weights[term_id]) / get_median_word_weight(), 1)
+
+
+@cache
+def get_median_word_weight() -> float:
+    return float(np.median(load_encoder().query_weights[:FREQUENT_WORD_COUNT]))

@@ -10,11 +10,14 @@ from logline.index.arrays import Floats
 from logline.index.search_index import SearchIndex
 from logline.search.inference.inference import Inference
 from logline.search.meaning.description import Description
-from logline.search.meaning.weights import Weights, get_weights
+from logline.search.meaning.weights import REFINEMENT_SHARE, Weights, get_weights
 from logline.titles.schemas import Title
 
 # The weight of the named labels' descriptions, relative to the query's own words.
 EXPANSION_WEIGHT = 0.7
+# A long description opens with what its writer is surest of.
+OPENING_WORD_COUNT = 20
+OPENING_WEIGHT = 0.22
 
 
 @dataclass(frozen=True)
@@ -51,7 +54,9 @@ def build_query(
 ) -> MeaningQuery:
     vector = encode_description(description)
     if seed:
-        vector = normalize_vector(vector + index.stories.vectors.get_vector(seed.row))
+        vector = normalize_vector(
+            index.stories.vectors.get_vector(seed.row) + REFINEMENT_SHARE * vector
+        )
     weights = get_weights(description, has_seed=seed is not None)
     return MeaningQuery(description, seed, inferences, vector, weights)
 
@@ -61,7 +66,10 @@ def encode_description(description: Description) -> Floats:
     if not description.content_words:
         return np.zeros(load_encoder().dimension, dtype=np.float32)
     expansion = " ".join(label.description for label in description.labels)
-    vector, expansion_vector = load_encoder().encode_queries([description.text, expansion])
+    opening = " ".join(description.text.split()[:OPENING_WORD_COUNT])
+    texts = [description.text, opening, expansion]
+    vector, opening_vector, expansion_vector = load_encoder().encode_queries(texts)
+    vector = normalize_vector(vector + OPENING_WEIGHT * opening_vector)
     return normalize_vector(
         vector + EXPANSION_WEIGHT * description.label_share**2 * expansion_vector
     )

@@ -32,9 +32,12 @@ def match_meaning(
     priors = sum_signals(compute_priors(index, query), query.weights, len(mask))
     rows = np.flatnonzero(mask)
     if not is_exhaustive and len(rows) > 2 * CANDIDATE_COUNT:
-        nearest_rows = index.stories.vectors.find_nearest_rows(query.vector, mask, CANDIDATE_COUNT)
-        leading_rows = rows[find_top_indices((evidence + priors)[rows], CANDIDATE_COUNT)]
-        rows = np.union1d(nearest_rows, leading_rows)
+        is_candidate = np.zeros_like(mask)
+        is_candidate[
+            index.stories.vectors.find_nearest_rows(query.vector, mask, CANDIDATE_COUNT)
+        ] = True
+        is_candidate[rows[find_top_indices((evidence + priors)[rows], CANDIDATE_COUNT)]] = True
+        rows = np.flatnonzero(is_candidate)
     return score_rows(index, query, rows, evidence[rows], priors[rows])
 
 

@@ -10,6 +10,7 @@ from logline.encoder import load_encoder
 from logline.index.arrays import Floats, Mask
 from logline.index.keywords import stem_word
 from logline.index.search_index import SearchIndex
+from logline.search.meaning.description import measure_specificity
 from logline.search.meaning.query import MeaningQuery
 from logline.taxonomy import Vibe
 from logline.titles.schemas import Title
@@ -18,8 +19,6 @@ MAX_REASON_COUNT = 3
 MAX_MENTIONED_WORD_COUNT = 2
 # Only the rarest words of a long description are worth quoting.
 MAX_QUOTABLE_WORD_COUNT = 12
-# A word is quotable if the encoder weighs it above the median of this many most frequent words.
-FREQUENT_WORD_COUNT = 2000
 MIN_VIBE_SIMILARITY = 0.25
 
 
@@ -70,7 +69,7 @@ class ReasonWriter:
         rows_by_word = {
             word: keywords.find_documents(stem_word(word))
             for word in self._query.description.detail_words
-            if is_telling_word(word)
+            if measure_specificity(word) == 1
         }
         masks = {}
         for word in sorted(rows_by_word, key=lambda word: len(rows_by_word[word]))[
@@ -88,18 +87,6 @@ class ReasonWriter:
             for vibe, value in zip(Vibe, similarities, strict=True)
             if value >= MIN_VIBE_SIMILARITY
         }
-
-
-def is_telling_word(word: str) -> bool:
-    """Return True for "island" or a name, and False for "wrong" or "guy"."""
-    encoder = load_encoder()
-    weights = encoder.query_weights[encoder.vocabulary.get_term_ids(word)]
-    return bool((weights >= get_median_word_weight()).all())
-
-
-@cache
-def get_median_word_weight() -> float:
-    return float(np.median(load_encoder().query_weights[:FREQUENT_WORD_COUNT]))
 
 
 @cache

@@ -44,58 +44,65 @@ class Weights:
 
 # "cozy comedy", "dinosaurs": many titles fit, so the well-made ones come first.
 THEME_WEIGHTS = Weights(
-    term_coverage=0.5,
-    keywords=0.25,
+    term_coverage=0.25,
+    keywords=0.18,
     name=0.5,
     genres=0.35,
     moods=0.6,
-    vibes=0.3,
-    hubness=-0.3,
-    text_length=0.07,
-    votes=0.5,
+    vibes=0.35,
+    hubness=-0.4,
+    text_length=0.11,
+    votes=0.6,
     capped_votes=0.6,
-    rating=0.3,
+    rating=0.35,
 )
 # "a boy is turned into a bird": one title fits, and it may be obscure.
 PLOT_WEIGHTS = Weights(
-    term_coverage=0.6,
-    keywords=0.2,
+    term_coverage=0.45,
+    keywords=0.15,
     name=0.3,
-    genres=0.15,
-    hubness=-0.45,
-    text_length=0.04,
-    votes=-0.3,
-    capped_votes=0.8,
+    genres=0.16,
+    hubness=-0.5,
+    text_length=0.02,
+    votes=-0.4,
+    capped_votes=0.85,
 )
 # Several paragraphs. A long story matches them by chance, so its length counts against it.
 LONG_PLOT_WEIGHTS = Weights(
-    term_coverage=1.3, keywords=0.1, genres=0.1, hubness=-0.7, text_length=-0.035, capped_votes=0.3
+    term_coverage=1.0,
+    keywords=0.07,
+    genres=0.1,
+    hubness=-0.55,
+    text_length=-0.033,
+    capped_votes=0.3,
 )
 SIMILAR_TITLE_WEIGHTS = Weights(
-    term_coverage=0.5,
+    term_coverage=0.3,
     shared_genres=0.3,
-    shared_moods=0.15,
-    shared_vibes=0.05,
-    shared_people=0.3,
+    shared_moods=0.2,
+    shared_vibes=0.1,
+    shared_people=0.35,
     shared_name=0.2,
-    hubness=-0.4,
-    text_length=0.04,
-    capped_votes=2.5,
+    hubness=-0.2,
+    text_length=0.05,
+    capped_votes=2.8,
     shared_kind=0.5,
     genre_count=-0.06,
 )
 
 # The number of details over which a theme becomes a plot, and of words over which it is long.
-PLOT_DETAIL_COUNTS = (1, 4)
-LONG_PLOT_WORD_COUNTS = (20, 80)
+PLOT_DETAIL_COUNTS = (1, 3)
+LONG_PLOT_WORD_COUNTS = (20, 70)
+# How far a description such as "but funny" moves a query away from the title to resemble.
+REFINEMENT_SHARE = 0.4
 
 
 def get_weights(description: Description, *, has_seed: bool) -> Weights:
     if has_seed:
         return SIMILAR_TITLE_WEIGHTS.interpolate(
-            THEME_WEIGHTS, 0.5 if description.content_words else 0
+            THEME_WEIGHTS, REFINEMENT_SHARE if description.content_words else 0
         )
-    plot_share = float(np.interp(len(description.detail_words), PLOT_DETAIL_COUNTS, (0, 1)))
+    plot_share = float(np.interp(description.detail_count, PLOT_DETAIL_COUNTS, (0, 1)))
     long_share = float(np.interp(description.word_count, LONG_PLOT_WORD_COUNTS, (0, 1)))
     return THEME_WEIGHTS.interpolate(PLOT_WEIGHTS, plot_share).interpolate(
         LONG_PLOT_WEIGHTS, long_share
