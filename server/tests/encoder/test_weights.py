@@ -38,7 +38,7 @@ def test_weights_are_within_the_size_limit():
     assert WEIGHTS_PATH.stat().st_size <= 25_000_000
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(st.text())
 def test_any_text_with_a_known_word_is_a_unit_vector(text):
     [vector] = load_encoder().encode_queries([f"detective {text}"])
