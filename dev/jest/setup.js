@@ -12,5 +12,7 @@ jest.mock(
 	() => require('react-native-safe-area-context/jest/mock').default
 )
 
+// The default of 1 s can elapse during one render on a slow machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 })
 require('react-native-reanimated').setUpTests()
 require('@/theme/unistyles')

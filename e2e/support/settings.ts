@@ -1,10 +1,14 @@
+import { createHash } from 'node:crypto'
 import path from 'node:path'
 import { OUTPUT_DIRECTORY } from '../../scripts/lib/environment'
 
-/** Names this run's database and directory, so that runs with different names can be concurrent. */
-export const RUN_NAME = process.env.E2E_NAME ?? 'e2e'
+/** Runs with different `E2E_NAME` values can be concurrent. */
+export const RUN_DIRECTORY = path.join(OUTPUT_DIRECTORY, process.env.E2E_NAME ?? 'e2e')
 
-export const RUN_DIRECTORY = path.join(OUTPUT_DIRECTORY, RUN_NAME)
+const runDigest = createHash('sha256').update(RUN_DIRECTORY).digest('hex').slice(0, 8)
+
+/** Derived from the run's directory, so that two checkouts never share a database. */
+export const DATABASE_NAME = `logline_e2e_${runDigest}`
 
 /** With `E2E_API=fake`, no server starts and the app uses the fake `SearchApi`. */
 export const DEFAULT_API = process.env.E2E_API === 'fake' ? 'fake' : 'server'

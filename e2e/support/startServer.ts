@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { getDatabaseUrl, replaceDatabaseName } from '../../scripts/lib/environment'
 import { waitUntilHealthy } from '../../scripts/lib/network'
 import { findServerExecutable } from '../../scripts/lib/serverEnvironment'
-import { RUN_DIRECTORY, RUN_NAME } from './settings'
+import { DATABASE_NAME, RUN_DIRECTORY } from './settings'
 
 const START_TIMEOUT_MS = 120_000
 
@@ -15,7 +15,7 @@ export async function startServer(serverUrl: string): Promise<() => Promise<void
 	const cliPath = findServerExecutable('logline')
 	const env = {
 		...process.env,
-		DATABASE_URL: replaceDatabaseName(getDatabaseUrl(), `logline_${RUN_NAME}`),
+		DATABASE_URL: replaceDatabaseName(getDatabaseUrl(), DATABASE_NAME),
 		DATA_DIRECTORY: path.join(RUN_DIRECTORY, 'data'),
 		RATE_LIMIT_PER_MINUTE: '0'
 	}
