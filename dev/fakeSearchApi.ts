@@ -20,7 +20,7 @@ export interface FakeSearchApiOptions {
 	failure?: 'timeout' | '500' | '429'
 }
 
-export interface FakeSearchApi extends SearchApi {
+interface FakeSearchApi extends SearchApi {
 	/** Overrides options for the following requests. */
 	configure(changes: FakeSearchApiOptions): void
 }
@@ -90,7 +90,10 @@ function searchMeaning(
 export function createFakeSearchApi(initialOptions: FakeSearchApiOptions = {}): FakeSearchApi {
 	let options = initialOptions
 
-	function respond<Result>(getResult: (catalog: readonly Title[]) => Result, signal?: AbortSignal) {
+	function simulateRequest<Result>(
+		getResult: (catalog: readonly Title[]) => Result,
+		signal?: AbortSignal
+	) {
 		return requestWithDeadline(async requestSignal => {
 			const { catalog = fakeCatalog, delayMs, failure } = options
 			// Without a delay the response needs no timer, so tests with fake timers receive it.
@@ -106,9 +109,10 @@ export function createFakeSearchApi(initialOptions: FakeSearchApiOptions = {}): 
 		configure: changes => {
 			options = { ...options, ...changes }
 		},
-		searchExact: (request, signal) => respond(catalog => searchExact(catalog, request), signal),
+		searchExact: (request, signal) =>
+			simulateRequest(catalog => searchExact(catalog, request), signal),
 		searchMeaning: (request, signal) =>
-			respond(
+			simulateRequest(
 				catalog => ({
 					...searchMeaning(catalog, request),
 					catalogVersion: options.catalogVersion ?? 1
@@ -116,7 +120,7 @@ export function createFakeSearchApi(initialOptions: FakeSearchApiOptions = {}): 
 				signal
 			),
 		getTitle: (id, signal) =>
-			respond(catalog => {
+			simulateRequest(catalog => {
 				const title = catalog.find(candidate => candidate.id === id)
 				if (!title) throw createStatusError(404)
 				return title

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test'
-
 import { expect, test } from './support/fixtures'
+import { getRow } from './support/lists'
 import {
 	applyFilters,
 	collectRowLabels,
@@ -15,10 +14,6 @@ import {
 } from './support/search'
 
 const MAX_MOUNTED_ROW_COUNT = 30
-
-function getRow(page: Page, name: string) {
-	return page.getByRole('button', { name: new RegExp(`^${name},`) })
-}
 
 test('scrolling through 1,000 results keeps the mounted rows bounded', async ({
 	page,

@@ -19,7 +19,7 @@ import { completeTitle, routePosterImage } from './support/titleDetail'
 const TITLE_NAME = 'The Godfather'
 
 /** Longer than any debounce or retry delay in the app, so a deferred request would be recorded. */
-const QUIET_PERIOD_MS = 2500
+const REQUEST_OBSERVATION_MS = 2500
 
 /** Records the path of every request that the browser sends over the network from now on. */
 function recordRequests(page: Page): string[] {
@@ -36,7 +36,7 @@ async function openDetail(page: Page): Promise<void> {
 	await getRow(page, TITLE_NAME).click()
 }
 
-test('acceptance 7: Watch Later persists across a restart', async ({ page, openApp }) => {
+test('Watch Later persists across a restart', async ({ page, openApp }) => {
 	await openApp()
 	await openDetail(page)
 	await toggleSwitch(page, 'Watch Later')
@@ -47,7 +47,7 @@ test('acceptance 7: Watch Later persists across a restart', async ({ page, openA
 	await expect(getRow(page, TITLE_NAME)).toBeVisible()
 })
 
-test('acceptance 8: a rating, a note and the details show offline', async ({ page, openApp }) => {
+test('a rating, a note and the details show offline', async ({ page, openApp }) => {
 	await openApp()
 	await openDetail(page)
 	await toggleSwitch(page, 'Favorite')
@@ -66,7 +66,7 @@ test('acceptance 8: a rating, a note and the details show offline', async ({ pag
 	await expect(detail.getByText('Trailer unavailable offline')).toBeVisible()
 })
 
-test('acceptance 11: "Delete all my data" empties every tab', async ({ page, openApp }) => {
+test('"Delete all my data" empties every tab', async ({ page, openApp }) => {
 	await openApp()
 	await openDetail(page)
 	await toggleSwitch(page, 'Favorite')
@@ -91,11 +91,11 @@ test('acceptance 11: "Delete all my data" empties every tab', async ({ page, ope
 	expect(await readStorage(page)).toEqual({})
 })
 
-test('acceptance 12: saving, rating and annotating make no request', async ({ page, openApp }) => {
+test('saving, rating and annotating make no request', async ({ page, openApp }) => {
 	await openApp()
 	const requests = recordRequests(page)
 	await searchByName(page, TITLE_NAME)
-	await page.waitForTimeout(QUIET_PERIOD_MS)
+	await page.waitForTimeout(REQUEST_OBSERVATION_MS)
 	expect(requests.splice(0), 'the recording includes the search').toContain('/search/exact')
 
 	await getRow(page, TITLE_NAME).click({ delay: 900 })
@@ -103,7 +103,7 @@ test('acceptance 12: saving, rating and annotating make no request', async ({ pa
 	await toggleSwitch(page, 'Favorite')
 	await selectRadio(page, '4 stars')
 	await writeNote(page, 'Private')
-	await page.waitForTimeout(QUIET_PERIOD_MS)
+	await page.waitForTimeout(REQUEST_OBSERVATION_MS)
 
 	expect(requests).toEqual([])
 	const records = Object.entries(await readStorage(page)).filter(([key]) => /^record:/.test(key))
@@ -134,7 +134,7 @@ test.describe('a saved title that has a poster and has left the catalog', () => 
 
 		await openList(page, 'Favorites')
 		await expect(getRow(page, 'Heat')).toBeVisible()
-		await page.waitForTimeout(QUIET_PERIOD_MS)
+		await page.waitForTimeout(REQUEST_OBSERVATION_MS)
 
 		expect(requests).toEqual([])
 	})

@@ -1,6 +1,6 @@
 import type { Files, PosterFile } from '@/platform/files/files'
 
-export interface MemoryFiles extends Files {
+interface MemoryFiles extends Files {
 	posters: Map<string, PosterFile>
 	downloadedPaths: string[]
 	/** The text of each temporary export, by file name. */

@@ -1,6 +1,6 @@
 import type { Network } from '@/platform/network/network'
 
-export interface FakeNetwork extends Network {
+interface FakeNetwork extends Network {
 	setIsOnline(isOnline: boolean): void
 }
 

@@ -17,7 +17,6 @@ export function createPreviewAdapters(options: PreviewOptions): Adapters {
 		searchApi: isFakeApi
 			? createFakeSearchApi({ failure, delayMs })
 			: createHttpSearchApi({ baseUrl: apiBaseUrl }),
-		apiBaseUrl,
 		network: createBrowserNetwork(network === 'online' && navigator.onLine),
 		splashScreen: { hide: async () => {} },
 		storage: createBrowserStorage(options.snapshotDelayMs),

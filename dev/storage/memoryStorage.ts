@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/platform/storage/keyValueStorage'
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
 	values: Map<string, string>
 }
 

@@ -1,6 +1,6 @@
 import { findDevelopmentModules } from './developmentModules'
 
-test('reports stand-ins, test helpers and tests', () => {
+test('reports stand-ins, test utilities and tests', () => {
 	const modulePaths = ['/app/dev/fakeSearchApi.ts', '/app/src/test/buildTitle.ts', 'src/a.test.tsx']
 
 	expect(findDevelopmentModules(modulePaths, '/app')).toEqual([

@@ -1,7 +1,7 @@
 import { SearchApiError } from './searchApi'
 
 /** Leaves half a second to render the error within 8 seconds of the submission. */
-export const REQUEST_DEADLINE_MS = 7500
+const REQUEST_DEADLINE_MS = 7500
 const RATE_LIMIT_RETRY_DELAY_MS = 2000
 
 /** Resolves after `delayMs`, or rejects as soon as `signal` aborts. */

@@ -41,7 +41,7 @@ class FakeXMLHttpRequest {
 		this.onabort()
 	}
 
-	respond(status, body) {
+	sendResponse(status, body) {
 		this.status = status
 		this.responseText = typeof body === 'string' ? body : JSON.stringify(body)
 		this.onload()
@@ -57,8 +57,8 @@ async function startRequest(promise) {
 	return call
 }
 
-async function respond(status, body = {}) {
-	requests.at(-1).respond(status, body)
+async function sendResponse(status, body = {}) {
+	requests.at(-1).sendResponse(status, body)
 	await jest.advanceTimersByTimeAsync(0)
 }
 
@@ -116,7 +116,7 @@ describe('responses', () => {
 	test('a title is returned without its unsafe links', async () => {
 		const call = await startRequest(searchApi.getTitle('mv:949'))
 
-		await respond(200, buildTitle({ trailerUrl: 'javascript:alert(1)' }))
+		await sendResponse(200, buildTitle({ trailerUrl: 'javascript:alert(1)' }))
 
 		expect(call.outcome).toEqual(buildTitle({ trailerUrl: null }))
 	})
@@ -131,7 +131,7 @@ describe('responses', () => {
 	])('status %d with the body %j rejects as %s', async (status, body, kind) => {
 		const call = await startRequest(searchApi.searchMeaning({ text: 'heist' }))
 
-		await respond(status, body)
+		await sendResponse(status, body)
 
 		expect(call.outcome).toMatchObject({ kind })
 	})
@@ -149,7 +149,7 @@ describe('responses', () => {
 describe('the rate limit', () => {
 	test('is retried after 2 seconds and not before', async () => {
 		await startRequest(searchApi.searchMeaning({ text: 'heist' }))
-		await respond(429)
+		await sendResponse(429)
 
 		await jest.advanceTimersByTimeAsync(1999)
 		expect(requests).toHaveLength(1)
@@ -159,20 +159,20 @@ describe('the rate limit', () => {
 
 	test('is invisible to the caller when the retry succeeds', async () => {
 		const call = await startRequest(searchApi.searchMeaning({ text: 'heist' }))
-		await respond(429)
+		await sendResponse(429)
 		await jest.advanceTimersByTimeAsync(2000)
 
-		await respond(200, EMPTY_RESPONSE)
+		await sendResponse(200, EMPTY_RESPONSE)
 
 		expect(call.outcome).toEqual(EMPTY_RESPONSE)
 	})
 
 	test('is retried only once', async () => {
 		const call = await startRequest(searchApi.searchMeaning({ text: 'heist' }))
-		await respond(429)
+		await sendResponse(429)
 		await jest.advanceTimersByTimeAsync(2000)
 
-		await respond(429)
+		await sendResponse(429)
 
 		expect(call.outcome).toMatchObject({ kind: 'rateLimited' })
 	})
@@ -191,7 +191,7 @@ describe('the deadline', () => {
 	test.each([3000, 7000])('includes the retry of a rate limit after %d ms', async elapsedMs => {
 		const call = await startRequest(searchApi.searchMeaning({ text: 'heist' }))
 		await jest.advanceTimersByTimeAsync(elapsedMs)
-		await respond(429)
+		await sendResponse(429)
 
 		await jest.advanceTimersByTimeAsync(7999 - elapsedMs)
 
@@ -214,7 +214,7 @@ describe('cancellation', () => {
 	test('prevents a pending retry', async () => {
 		const controller = new AbortController()
 		await startRequest(searchApi.searchMeaning({ text: 'heist' }, controller.signal))
-		await respond(429)
+		await sendResponse(429)
 
 		controller.abort()
 		await jest.advanceTimersByTimeAsync(2000)

@@ -6,7 +6,6 @@ export {
 	moodValues as MOODS
 } from './generated/schema'
 
-export type Certification = components['schemas']['Certification']
 export type Genre = components['schemas']['Genre']
 export type Mood = components['schemas']['Mood']
 export type Vibe = components['schemas']['Vibe']

@@ -22,8 +22,6 @@ export interface SplashScreen {
 /** Everything that needs a native module or the server. Each entry point passes its own set. */
 export interface Adapters {
 	searchApi: SearchApi
-	/** The server's origin, without a trailing slash. */
-	apiBaseUrl: string
 	network: Network
 	splashScreen: SplashScreen
 	storage: KeyValueStorage

@@ -12,7 +12,6 @@ export function createNativeAdapters(): Adapters {
 	const apiBaseUrl = getApiBaseUrl()
 	return {
 		searchApi: createHttpSearchApi({ baseUrl: apiBaseUrl }),
-		apiBaseUrl,
 		network: createNativeNetwork(),
 		splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
 		storage: createNativeStorage(),

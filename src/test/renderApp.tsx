@@ -1,4 +1,4 @@
-import { act, render, userEvent, waitFor } from '@testing-library/react-native'
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 
 import { AppContent } from '@/AppContent'
@@ -33,7 +33,6 @@ interface Options {
 export async function renderApp({ adapters: overrides, tab, routes = [], ui }: Options = {}) {
 	const adapters: Adapters = {
 		searchApi: createFakeSearchApi(),
-		apiBaseUrl: 'https://api.logline.test',
 		network: createFakeNetwork(),
 		splashScreen: { hide: async () => {} },
 		storage: createMemoryStorage(),
@@ -53,5 +52,7 @@ export async function renderApp({ adapters: overrides, tab, routes = [], ui }: O
 	)
 	await waitFor(() => expect(selectStorageStatus(store.getState())).not.toBe('loading'))
 	await act(async () => {})
-	return { store, adapters, user: userEvent.setup() }
+	const user = userEvent.setup()
+	const pressButton = (name: string | RegExp) => user.press(screen.getByRole('button', { name }))
+	return { store, adapters, user, pressButton }
 }

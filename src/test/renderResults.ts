@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 
 import type { SearchQuery } from '@/store/search/searchQuery'
 import type { AppStore } from '@/store/store'
@@ -26,7 +26,7 @@ export async function renderResults(
 		typeof textOrQuery === 'string' ? { kind: 'text', mode, text: textOrQuery } : textOrQuery
 	const spies = spyOnSearchApi(apiOptions)
 	const network = createFakeNetwork(isOnline)
-	const { store, user } = await renderApp({
+	const { store, user, pressButton } = await renderApp({
 		adapters: { searchApi: spies.searchApi, network },
 		routes: [{ name: 'RelatedResults', params: { query } }]
 	})
@@ -35,7 +35,7 @@ export async function renderResults(
 		...spies,
 		network,
 		user,
-		pressButton: (name: string | RegExp) => user.press(screen.getByRole('button', { name })),
+		pressButton,
 		dispatchAction: async (action: Parameters<AppStore['dispatch']>[0]) => {
 			await act(async () => store.dispatch(action))
 			await advanceTime(100)

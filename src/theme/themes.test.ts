@@ -1,3 +1,5 @@
+import { getContrastRatio } from '@/test/getContrastRatio'
+
 import { themes } from './themes'
 import { tileGradients } from './tileGradients'
 
@@ -18,26 +20,14 @@ const TEXT_BACKGROUNDS = {
 	ratingLow: ['background']
 }
 
-/** Relative luminance as defined by WCAG 2. */
-function getLuminance(hexColor) {
-	const [red, green, blue] = hexColor.match(/\w\w/g).map(hex => {
-		const channel = parseInt(hex, 16) / 255
-		return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4
-	})
-	return 0.2126 * red + 0.7152 * green + 0.0722 * blue
-}
-
-function getContrast(firstColor, secondColor) {
-	const ratio = (getLuminance(firstColor) + 0.05) / (getLuminance(secondColor) + 0.05)
-	return Math.max(ratio, 1 / ratio)
-}
-
 test.each(Object.keys(themes))('text is legible on its backgrounds in the %s theme', themeName => {
 	const { colors } = themes[themeName]
 
 	const illegiblePairs = Object.entries(TEXT_BACKGROUNDS)
 		.flatMap(([text, backgrounds]) => backgrounds.map(background => [text, background]))
-		.filter(([text, background]) => getContrast(colors[text], colors[background]) < MIN_CONTRAST)
+		.filter(
+			([text, background]) => getContrastRatio(colors[text], colors[background]) < MIN_CONTRAST
+		)
 
 	expect(illegiblePairs).toEqual([])
 })
@@ -45,7 +35,7 @@ test.each(Object.keys(themes))('text is legible on its backgrounds in the %s the
 test('tile labels are legible on both ends of every gradient', () => {
 	const illegibleColors = Object.values(tileGradients)
 		.flat()
-		.filter(color => getContrast(color, themes.dark.colors.onArtwork) < MIN_CONTRAST)
+		.filter(color => getContrastRatio(color, themes.dark.colors.onArtwork) < MIN_CONTRAST)
 
 	expect(illegibleColors).toEqual([])
 })

@@ -9,6 +9,18 @@ export function joinFacts(facts: readonly (string | number | null | undefined)[]
 	return facts.filter(Boolean).join(' · ')
 }
 
+/** Formats `count` with a regular English `noun`: "1 note", "1,200 notes". */
+export function formatCount(count: number, noun: string): string {
+	return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`
+}
+
+/** Formats an ISO timestamp as a local day and month, with the year unless it is the current one. */
+export function formatDate(timestamp: string): string {
+	const date = new Date(timestamp)
+	const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric'
+	return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year })
+}
+
 export function formatRuntime(totalMinutes: number): string {
 	const hours = Math.floor(totalMinutes / 60)
 	const minutes = totalMinutes % 60
@@ -17,9 +29,7 @@ export function formatRuntime(totalMinutes: number): string {
 
 /** Returns the season count of a show, otherwise the runtime, or null if both are unknown. */
 export function formatLength(title: Pick<Title, 'kind' | 'runtimeMin' | 'seasons'>): string | null {
-	if (title.kind === 'tv' && title.seasons) {
-		return title.seasons === 1 ? '1 season' : `${title.seasons} seasons`
-	}
+	if (title.kind === 'tv' && title.seasons) return formatCount(title.seasons, 'season')
 	return title.runtimeMin ? formatRuntime(title.runtimeMin) : null
 }
 

@@ -63,7 +63,7 @@ jest.mock('@react-native-documents/picker', () => ({
 	keepLocalCopy: jest.fn()
 }))
 
-const files = createNativeFiles('https://api.logline.test/')
+const files = createNativeFiles('https://api.logline.test')
 
 beforeEach(() => {
 	mockFiles.clear()

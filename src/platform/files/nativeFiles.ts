@@ -2,8 +2,8 @@ import type { Files } from './files'
 import { pickTextFile, removeExports, shareExport } from './nativeDocuments'
 import { downloadPoster, listPosters, removeAllPosters, removePoster } from './nativePosterFiles'
 
-export function createNativeFiles(serverUrl: string): Files {
-	const baseUrl = serverUrl.replace(/\/$/, '')
+/** `baseUrl` is the server's origin, without a trailing slash. */
+export function createNativeFiles(baseUrl: string): Files {
 	return {
 		listPosters,
 		downloadPoster: (serverPath, name) => downloadPoster(baseUrl + serverPath, name),

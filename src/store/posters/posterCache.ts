@@ -1,7 +1,7 @@
 import type { Files, PosterFile } from '@/platform/files/files'
 
 /** The limit for posters of titles that are not saved. Posters of saved titles are always kept. */
-export const MAX_UNSAVED_POSTER_BYTE_COUNT = 50 * 1024 * 1024
+const MAX_UNSAVED_POSTER_BYTE_COUNT = 50 * 1024 * 1024
 
 // Evicting below the limit leaves room for many downloads before the next eviction.
 const EVICTION_TARGET_RATIO = 0.8

@@ -16,7 +16,7 @@ import {
 } from './savedTitles.slice'
 import { getValue, listChangedKeys } from './shardedMap'
 
-export const UNDO_TIMEOUT_MS = 5000
+const UNDO_TIMEOUT_MS = 5000
 
 function queueChanges(writeQueue: WriteQueue, previous: SavedTitlesState, state: RootState): void {
 	const current = state.savedTitles

@@ -11,7 +11,7 @@ export interface SavedTitle {
 	record: TitleRecord
 }
 
-export interface FieldReference {
+interface FieldReference {
 	titleId: string
 	field: RecordField
 }

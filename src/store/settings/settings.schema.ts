@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { depthSchema, quickPickSchema, searchModeSchema } from '@/api/filters'
+import { DEFAULT_FILTERS, depthSchema, quickPickSchema, searchModeSchema } from '@/api/filters'
 
 export const MAX_RECENT_QUERY_COUNT = 10
 
@@ -18,7 +18,7 @@ export type ThemePreference = Settings['themePreference']
 
 export const DEFAULT_SETTINGS: Settings = {
 	defaultMode: 'meaning',
-	defaultDepth: 50,
+	defaultDepth: DEFAULT_FILTERS.depth,
 	themePreference: 'system',
 	recentQueries: [],
 	lastQuickPicks: [],

@@ -40,7 +40,6 @@ export const settingsSlice = createSlice({
 		builder.addCase(storageLoaded, (_state, { payload }) => payload.settings)
 	},
 	selectors: {
-		selectDefaultMode: state => state.defaultMode,
 		selectDefaultDepth: state => state.defaultDepth,
 		selectThemePreference: state => state.themePreference,
 		selectRecentQueries: state => state.recentQueries,
@@ -61,7 +60,6 @@ export const {
 } = settingsSlice.actions
 
 export const {
-	selectDefaultMode,
 	selectDefaultDepth,
 	selectThemePreference,
 	selectRecentQueries,

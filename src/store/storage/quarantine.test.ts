@@ -21,45 +21,45 @@ async function launchWithUnreadable(key) {
 		[key]: UNREADABLE_TEXT
 	})
 	const store = await launchStore(storage, { searchApi: { getTitle: async () => heat } })
-	const relaunch = async () => (await launchStore(storage)).getState()
-	return { storage, store, relaunch }
+	const relaunchStore = async () => (await launchStore(storage)).getState()
+	return { storage, store, relaunchStore }
 }
 
 test.each(KEYS)('a copy of the unreadable %s survives a restart', async key => {
-	const { storage, store, relaunch } = await launchWithUnreadable(key)
+	const { storage, store, relaunchStore } = await launchWithUnreadable(key)
 
 	await store.dispatch(quarantineUnreadableValues())
-	await relaunch()
+	await relaunchStore()
 
 	const [, copy] = [...storage.values].find(([name]) => name.endsWith(`Z:${key}`))
 	expect(JSON.parse(copy)).toEqual({ text: UNREADABLE_TEXT })
 })
 
 test.each(KEYS)('a quarantined %s is no longer reported after a restart', async key => {
-	const { store, relaunch } = await launchWithUnreadable(key)
+	const { store, relaunchStore } = await launchWithUnreadable(key)
 
 	await store.dispatch(quarantineUnreadableValues())
 
-	expect(selectStorageProblem(await relaunch())).toBeNull()
+	expect(selectStorageProblem(await relaunchStore())).toBeNull()
 })
 
 test('settings that were changed while unreadable are stored', async () => {
-	const { store, relaunch } = await launchWithUnreadable('settings')
+	const { store, relaunchStore } = await launchWithUnreadable('settings')
 	store.dispatch(themePreferenceChanged('dark'))
 
 	await store.dispatch(quarantineUnreadableValues())
 
-	expect((await relaunch()).settings.themePreference).toBe('dark')
+	expect((await relaunchStore()).settings.themePreference).toBe('dark')
 })
 
 test('a title with a quarantined record can be saved again', async () => {
-	const { store, relaunch } = await launchWithUnreadable('record:mv:949')
+	const { store, relaunchStore } = await launchWithUnreadable('record:mv:949')
 	await store.dispatch(quarantineUnreadableValues())
 
 	store.dispatch(toggleListEntry(heat, 'watchLater'))
 	await store.dispatch(flushWrites())
 
-	expect(Object.keys(selectRecord(await relaunch(), heat.id))).toEqual(['watchLater'])
+	expect(Object.keys(selectRecord(await relaunchStore(), heat.id))).toEqual(['watchLater'])
 })
 
 test('a quarantined record leaves no orphan snapshot', async () => {
@@ -71,13 +71,13 @@ test('a quarantined record leaves no orphan snapshot', async () => {
 })
 
 test('a refresh restores a quarantined snapshot', async () => {
-	const { store, relaunch } = await launchWithUnreadable('snapshot:mv:949')
+	const { store, relaunchStore } = await launchWithUnreadable('snapshot:mv:949')
 	await store.dispatch(quarantineUnreadableValues())
 
 	await store.dispatch(refreshSnapshot(heat.id))
 	await store.dispatch(flushWrites())
 
-	expect(selectSnapshot(await relaunch(), heat.id)).toEqual(heat)
+	expect(selectSnapshot(await relaunchStore(), heat.id)).toEqual(heat)
 })
 
 test('a value whose copy cannot be written stays in its key', async () => {

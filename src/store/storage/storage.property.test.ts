@@ -70,7 +70,7 @@ class Model {
 }
 
 const getKey = (title, field) => `${title.id} ${field}`
-const stamp = content => ({ savedAt: new Date().toISOString(), ...content })
+const addTimestamp = content => ({ savedAt: new Date().toISOString(), ...content })
 
 function readFields(store) {
 	return titles.flatMap(title =>
@@ -84,18 +84,18 @@ function readFields(store) {
 const commands = {
 	toggleList({ store, model }, { title, list }) {
 		const key = getKey(title, list)
-		model.set(key, model.current.get(key) ? undefined : stamp())
+		model.set(key, model.current.get(key) ? undefined : addTimestamp())
 		store.dispatch(toggleListEntry(title, list))
 	},
 	rate({ store, model }, { title, stars }) {
 		const key = getKey(title, 'rating')
-		model.set(key, model.current.get(key)?.stars === stars ? undefined : stamp({ stars }))
+		model.set(key, model.current.get(key)?.stars === stars ? undefined : addTimestamp({ stars }))
 		store.dispatch(toggleRating(title, stars))
 	},
 	writeNote({ store, model }, { title, text }) {
 		const key = getKey(title, 'note')
 		if (model.current.get(key)?.text !== text) {
-			model.set(key, text.trim() ? stamp({ text }) : undefined)
+			model.set(key, text.trim() ? addTimestamp({ text }) : undefined)
 		}
 		void store.dispatch(saveNote(title, text))
 	},
@@ -143,17 +143,17 @@ const commands = {
 		if (model.undo) expectedIds.add(model.undo.titleId)
 		expect(device.listIds('snapshot:')).toEqual([...expectedIds].sort())
 	},
-	async restart(world) {
+	async restart(context) {
 		jest.clearAllTimers()
-		world.device.stepsUntilFailure = Infinity
-		world.store = await launchStore(world.device.connect())
+		context.device.stepsUntilFailure = Infinity
+		context.store = await launchStore(context.device.connect())
 
-		const fields = readFields(world.store)
+		const fields = readFields(context.store)
 		for (const [key, value] of fields) {
-			expect(world.model.listAcceptableValues(key)).toContainEqual(value)
+			expect(context.model.listAcceptableValues(key)).toContainEqual(value)
 		}
-		expect(world.device.listIds('snapshot:')).toEqual(world.device.listIds('record:'))
-		world.model = Object.assign(new Model(), { current: new Map(fields) })
+		expect(context.device.listIds('snapshot:')).toEqual(context.device.listIds('record:'))
+		context.model = Object.assign(new Model(), { current: new Map(fields) })
 	}
 }
 
@@ -174,19 +174,19 @@ test('random actions, write failures and restarts lose no acknowledged record an
 	const property = fc.asyncProperty(
 		fc.array(stepArbitrary, { minLength: 20, maxLength: 60 }),
 		async steps => {
-			const world = { device: new Device(), model: new Model() }
-			await commands.restart(world)
+			const context = { device: new Device(), model: new Model() }
+			await commands.restart(context)
 
 			for (const step of steps) {
 				jest.advanceTimersByTime(1)
-				await commands[step.name](world, step)
-				expect(Object.fromEntries(readFields(world.store))).toEqual(
-					Object.fromEntries(world.model.current)
+				await commands[step.name](context, step)
+				expect(Object.fromEntries(readFields(context.store))).toEqual(
+					Object.fromEntries(context.model.current)
 				)
 			}
-			await commands.restart(world)
+			await commands.restart(context)
 
-			expect([...world.device.idsSeenWithoutSnapshot]).toEqual([])
+			expect([...context.device.idsSeenWithoutSnapshot]).toEqual([])
 		}
 	)
 

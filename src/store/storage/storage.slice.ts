@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { StoredData, StoredSnapshots } from './storageReader'
 
 /** `failed` and `newerFormat` make the whole storage read-only. */
-export type StorageStatus = 'loading' | 'ready' | 'failed' | 'newerFormat'
+type StorageStatus = 'loading' | 'ready' | 'failed' | 'newerFormat'
 
 type ReadProblem = 'readFailed' | 'newerFormat' | 'unreadableData'
 export type StorageProblem = 'writeFailed' | ReadProblem

@@ -1,6 +1,6 @@
 import type { Typeface } from './typefaces'
 
-export interface NameLayout {
+interface NameLayout {
 	lines: string[]
 	/** In canvas units. */
 	fontSize: number

@@ -1,21 +1,9 @@
 import glyphPaths from '@/assets/posterGlyphs/glyphPaths.json'
 import { buildTitle } from '@/test/buildTitle'
+import { getContrastRatio } from '@/test/getContrastRatio'
 import { PALETTES } from './palettes'
 import { designPoster } from './posterDesign'
 import { TYPEFACES } from './typefaces'
-
-/** WCAG 2 relative luminance of a `#RRGGBB` color. */
-function getLuminance(color) {
-	const [red, green, blue] = color
-		.match(/\w\w/g)
-		.map(channel => parseInt(channel, 16) / 255)
-		.map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4))
-	return 0.2126 * red + 0.7152 * green + 0.0722 * blue
-}
-
-function getContrastRatio(lighterColor, darkerColor) {
-	return (getLuminance(lighterColor) + 0.05) / (getLuminance(darkerColor) + 0.05)
-}
 
 test('keeps the design when the rating or the synopsis changes', () => {
 	const title = buildTitle()

@@ -4,7 +4,7 @@ import { COMPOSITIONS, type Composition, type CompositionName } from './composit
 import { PALETTES, type Palette, type PaletteFamily } from './palettes'
 import { TYPEFACES, type Typeface, type TypefaceName } from './typefaces'
 
-export interface PosterDesign {
+interface PosterDesign {
 	composition: Composition
 	isMirrored: boolean
 	palette: Palette

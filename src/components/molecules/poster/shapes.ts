@@ -3,7 +3,7 @@
 export const CANVAS_WIDTH = 200
 export const CANVAS_HEIGHT = 300
 
-export type Point = [x: number, y: number]
+type Point = [x: number, y: number]
 
 export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
 	const arc = `a${radiusX} ${radiusY} 0 1 0`

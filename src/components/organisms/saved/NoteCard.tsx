@@ -7,7 +7,7 @@ import { AppText } from '@/components/atoms/AppText'
 import { Touchable } from '@/components/atoms/Touchable'
 import { useAppSelector } from '@/store/hooks'
 import { selectNote } from '@/store/savedTitles/savedTitles.selectors'
-import { formatDate } from '@/utils/formatDate'
+import { formatDate } from '@/utils/format'
 
 /** Renders nothing for a title without a note. */
 export function NoteCard({ title }: { title: Title }) {

@@ -10,7 +10,7 @@ import { useAppSelector } from '@/store/hooks'
 import { selectStars } from '@/store/savedTitles/savedTitles.selectors'
 import { toggleRating } from '@/store/savedTitles/savedTitles.thunks'
 import { STAR_VALUES } from '@/store/savedTitles/titleRecord'
-import { formatCount } from '@/utils/formatCount'
+import { formatCount } from '@/utils/format'
 
 export function UserRating({ title }: { title: Title }) {
 	const changeRecord = useRecordChange()

@@ -13,65 +13,65 @@ async function renderDetail(storedValues) {
 		adapters: { storage },
 		routes: [{ name: 'TitleDetail', params: { title } }]
 	})
-	return { storage, press: (role, name) => user.press(screen.getByRole(role, { name })) }
+	return { storage, pressControl: (role, name) => user.press(screen.getByRole(role, { name })) }
 }
 
 test.each(['Favorite', 'Watch Later'])('%s toggles on and off', async name => {
-	const { press } = await renderDetail()
+	const { pressControl } = await renderDetail()
 
-	await press('switch', name)
+	await pressControl('switch', name)
 	expect(screen.getByRole('switch', { name })).toBeChecked()
-	await press('switch', name)
+	await pressControl('switch', name)
 
 	expect(screen.getByRole('switch', { name })).not.toBeChecked()
 })
 
 test('a star sets the rating, and the same star clears it', async () => {
-	const { press } = await renderDetail()
+	const { pressControl } = await renderDetail()
 
-	await press('radio', '4 stars')
+	await pressControl('radio', '4 stars')
 	expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked()
-	await press('radio', '4 stars')
+	await pressControl('radio', '4 stars')
 
 	expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen()
 })
 
 test('a saved note shows in place', async () => {
-	const { press } = await renderDetail()
-	await press('button', 'Note')
+	const { pressControl } = await renderDetail()
+	await pressControl('button', 'Note')
 	fireEvent.changeText(screen.getByPlaceholderText(/Who recommended it/), 'The diner scene')
 
-	await press('button', 'Save')
+	await pressControl('button', 'Save')
 
 	expect(screen.getByText('The diner scene')).toBeOnTheScreen()
 })
 
 test('a failed write is shown until Retry stores it', async () => {
-	const { storage, press } = await renderDetail()
+	const { storage, pressControl } = await renderDetail()
 	const setMany = jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'))
-	await press('switch', 'Favorite')
+	await pressControl('switch', 'Favorite')
 	expect(screen.getByText("Your changes aren't saved yet")).toBeOnTheScreen()
 	setMany.mockRestore()
 
-	await press('button', 'Retry')
+	await pressControl('button', 'Retry')
 
 	expect(storage.values.has('record:mv:949')).toBe(true)
 	expect(screen.queryByText("Your changes aren't saved yet")).not.toBeOnTheScreen()
 })
 
 test('a change to an unreadable record is refused with a message', async () => {
-	const { press } = await renderDetail({ 'record:mv:949': '{' })
+	const { pressControl } = await renderDetail({ 'record:mv:949': '{' })
 
-	await press('switch', 'Favorite')
+	await pressControl('switch', 'Favorite')
 
 	expect(screen.getByText(/^Not saved/)).toBeOnTheScreen()
 	expect(screen.getByRole('switch', { name: 'Favorite' })).not.toBeChecked()
 })
 
 test('the note editor does not open on an unreadable record', async () => {
-	const { press } = await renderDetail({ 'record:mv:949': '{' })
+	const { pressControl } = await renderDetail({ 'record:mv:949': '{' })
 
-	await press('button', 'Note')
+	await pressControl('button', 'Note')
 
 	expect(screen.queryByPlaceholderText(/Who recommended it/)).not.toBeOnTheScreen()
 })

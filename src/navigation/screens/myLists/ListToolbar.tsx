@@ -9,11 +9,11 @@ import { SearchField } from '@/components/molecules/SearchField'
 import { OptionMenu } from '@/components/organisms/OptionMenu'
 import type { ListSort } from '@/store/savedTitles/listQuery'
 import { STACKED_LAYOUT_FONT_SCALE } from '@/theme/tokens'
-import { formatCount } from '@/utils/formatCount'
+import { formatCount } from '@/utils/format'
 
 import { SORT_LABELS } from './listTabs'
 
-/** In points at a font scale of 1. Below it, the sort label would crowd out the search field. */
+/** In points at a font scale of 1. Below it, the sort label leaves too little width for the search field. */
 const MIN_WIDTH_FOR_SORT_LABEL = 360
 
 interface Props {

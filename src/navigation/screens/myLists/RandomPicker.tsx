@@ -37,10 +37,10 @@ export function RandomPicker() {
 
 	const pickTitle = () =>
 		setPickedTitle(pickRandomTitle(titles.filter(title => title.id !== pickedTitle?.id)))
-	const close = () => setPickedTitle(null)
+	const closeDialog = () => setPickedTitle(null)
 
 	function openTitle(title: Title) {
-		close()
+		closeDialog()
 		navigation.navigate('TitleDetail', { title, isFromLists: true })
 	}
 
@@ -58,7 +58,7 @@ export function RandomPicker() {
 				<IconButton label='Pick for me' icon='shuffle' onPress={pickTitle} />
 			)}
 			{pickedTitle && (
-				<DialogFrame isVisible title='How about this one?' onDismiss={close}>
+				<DialogFrame isVisible title='How about this one?' onDismiss={closeDialog}>
 					<View style={styles.pick}>
 						{hasPoster && <Poster title={pickedTitle} width={96} cacheOnly />}
 						<View style={styles.details}>
@@ -76,7 +76,7 @@ export function RandomPicker() {
 						{titles.length > 1 && (
 							<Button label='Pick another' icon='shuffle' variant='secondary' onPress={pickTitle} />
 						)}
-						<Button label='Close' variant='text' size='small' onPress={close} />
+						<Button label='Close' variant='text' size='small' onPress={closeDialog} />
 					</View>
 				</DialogFrame>
 			)}

@@ -14,8 +14,7 @@ import {
 	type SavedTitle
 } from '@/store/savedTitles/savedTitles.slice'
 import { type RecordField, STAR_VALUES } from '@/store/savedTitles/titleRecord'
-import { formatCount } from '@/utils/formatCount'
-import { formatDate } from '@/utils/formatDate'
+import { formatCount, formatDate } from '@/utils/format'
 
 import { LIST_TABS } from './listTabs'
 import { SwipeToRemove } from './SwipeToRemove'
@@ -39,10 +38,10 @@ export const SavedRow = memo(function SavedRow({ field, title, record }: Props) 
 	const dateText = savedAt && `${datePrefix} ${formatDate(savedAt)}`
 	const stars = field === 'rating' ? record.rating?.stars : undefined
 	const noteText = field === 'note' ? record.note?.text.replace(/\s+/g, ' ').trim() : undefined
-	const remove = () => dispatch(fieldRemovedWithUndo({ titleId: title.id, field }))
+	const removeField = () => dispatch(fieldRemovedWithUndo({ titleId: title.id, field }))
 
 	return (
-		<SwipeToRemove itemId={title.id} label={removeLabel} onRemove={remove}>
+		<SwipeToRemove itemId={title.id} label={removeLabel} onRemove={removeField}>
 			{isSwiping => (
 				<TitleRow
 					title={title}
@@ -59,7 +58,7 @@ export const SavedRow = memo(function SavedRow({ field, title, record }: Props) 
 						{ name: 'remove', label: removeLabel }
 					]}
 					onAccessibilityAction={({ nativeEvent }) => {
-						if (nativeEvent.actionName === 'remove') remove()
+						if (nativeEvent.actionName === 'remove') removeField()
 						if (nativeEvent.actionName === UNDO_ACTION.name) dispatch(removalUndone())
 					}}>
 					{noteText !== undefined && (

@@ -24,9 +24,9 @@ export function SwipeToRemove({ itemId, label, onRemove, children }: Props) {
 	const pendingRemoval = useRef<(() => void) | null>(null)
 
 	const finishRemoval = useCallback(() => {
-		const remove = pendingRemoval.current
+		const removeItem = pendingRemoval.current
 		pendingRemoval.current = null
-		remove?.()
+		removeItem?.()
 	}, [])
 
 	useEffect(() => {

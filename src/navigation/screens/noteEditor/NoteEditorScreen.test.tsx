@@ -12,13 +12,12 @@ const title = buildTitle()
 async function renderEditor(text) {
 	const record = { note: { savedAt: '2026-01-08T10:00:00.000Z', text } }
 	const storage = createMemoryStorage(text ? buildStoredValues([{ title, record }]) : {})
-	const { user } = await renderApp({
+	const { pressButton } = await renderApp({
 		adapters: { storage },
 		routes: [{ name: 'NoteEditor', params: { title } }]
 	})
-	const press = name => user.press(screen.getByRole('button', { name }))
 	const readStoredText = () => JSON.parse(storage.values.get('record:mv:949') ?? '{}').note?.text
-	return { storage, press, readStoredText }
+	return { storage, pressButton, readStoredText }
 }
 
 const enterText = text => fireEvent.changeText(screen.getByLabelText('Note'), text)
@@ -28,10 +27,10 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 test('Save stores the text and closes the editor', async () => {
-	const { press, readStoredText } = await renderEditor()
+	const { pressButton, readStoredText } = await renderEditor()
 	enterText('Diner ☕\nscene')
 
-	await press('Save')
+	await pressButton('Save')
 
 	expect(readStoredText()).toBe('Diner ☕\nscene')
 	expect(isEditorOpen()).toBe(false)
@@ -75,54 +74,54 @@ test('blank text cannot replace a note', async () => {
 })
 
 test('Delete removes the note only after confirmation', async () => {
-	const { press, readStoredText } = await renderEditor('Diner')
+	const { pressButton, readStoredText } = await renderEditor('Diner')
 
-	await press('Delete')
+	await pressButton('Delete')
 	expect(readStoredText()).toBe('Diner')
-	await press('Delete note')
+	await pressButton('Delete note')
 
 	expect(readStoredText()).toBeUndefined()
 	expect(isEditorOpen()).toBe(false)
 })
 
 test('leaving without changes asks nothing', async () => {
-	const { press } = await renderEditor('Diner')
+	const { pressButton } = await renderEditor('Diner')
 
-	await press('Back')
+	await pressButton('Back')
 
 	expect(isEditorOpen()).toBe(false)
 })
 
 test('"Keep editing" keeps unsaved text', async () => {
-	const { press } = await renderEditor()
+	const { pressButton } = await renderEditor()
 	enterText('Unsaved')
 
-	await press('Back')
-	await press('Keep editing')
+	await pressButton('Back')
+	await pressButton('Keep editing')
 
 	expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved')
 })
 
 test('"Discard" leaves the stored note as it was', async () => {
-	const { press, readStoredText } = await renderEditor('Diner')
+	const { pressButton, readStoredText } = await renderEditor('Diner')
 	enterText('Unsaved')
 
-	await press('Back')
-	await press('Discard')
+	await pressButton('Back')
+	await pressButton('Discard')
 
 	expect(readStoredText()).toBe('Diner')
 	expect(isEditorOpen()).toBe(false)
 })
 
 test('a failed write keeps the editor open for another attempt', async () => {
-	const { storage, press, readStoredText } = await renderEditor()
+	const { storage, pressButton, readStoredText } = await renderEditor()
 	const setMany = jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'))
 	enterText('Diner')
 
-	await press('Save')
+	await pressButton('Save')
 	expect(screen.getByText(/couldn't be saved to your device/)).toBeOnTheScreen()
 	setMany.mockRestore()
-	await press('Save')
+	await pressButton('Save')
 
 	expect(readStoredText()).toBe('Diner')
 })

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { selectNote } from '@/store/savedTitles/savedTitles.selectors'
 import { REFUSED_CHANGE_MESSAGE, saveNote } from '@/store/savedTitles/savedTitles.thunks'
 import { countCharacters, MAX_NOTE_LENGTH } from '@/store/savedTitles/titleRecord'
-import { formatCount } from '@/utils/formatCount'
+import { formatCount } from '@/utils/format'
 
 type Status = 'editing' | 'saving' | 'stored' | 'failed' | 'refused'
 

@@ -10,14 +10,14 @@ beforeEach(() => jest.useFakeTimers())
 
 async function renderQuickPicks({ isOnline = true } = {}) {
 	const { searchApi, searchMeaning } = spyOnSearchApi()
-	const { user } = await renderApp({
+	const { user, pressButton } = await renderApp({
 		adapters: { searchApi, network: createFakeNetwork(isOnline) },
 		routes: [{ name: 'QuickPicks' }]
 	})
 	return {
 		searchMeaning,
 		pickOption: name => user.press(screen.getByRole('checkbox', { name })),
-		pressButton: name => user.press(screen.getByRole('button', { name }))
+		pressButton
 	}
 }
 

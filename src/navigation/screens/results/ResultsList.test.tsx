@@ -139,7 +139,7 @@ describe('hiding rated titles', () => {
 	})
 })
 
-test('typing in the field re-renders no row', async () => {
+test('a keystroke in the query field does not render the rows again', async () => {
 	const renderRow = jest.spyOn(titleRowModule, 'TitleRow')
 	const { user } = await renderList()
 	expect(renderRow).toHaveBeenCalled()

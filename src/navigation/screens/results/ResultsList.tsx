@@ -22,7 +22,7 @@ interface Props {
 	onOpenTitle: (title: Title) => void
 }
 
-const POSITION_MAINTENANCE = { disabled: true }
+const scrollAnchoring = { disabled: true }
 
 function getResultKey(result: SearchResult): string {
 	return result.title.id
@@ -79,7 +79,7 @@ export function ResultsList({ search, header, bottomInset, onOpenTitle }: Props)
 			ListFooterComponent={footer}
 			onEndReached={search.loadNextPage}
 			onEndReachedThreshold={1}
-			maintainVisibleContentPosition={POSITION_MAINTENANCE}
+			maintainVisibleContentPosition={scrollAnchoring}
 			keyboardDismissMode='on-drag'
 			keyboardShouldPersistTaps='handled'
 			refreshControl={

@@ -5,7 +5,7 @@ import { useToast } from '@/hooks/useToast'
 import { useAppDispatch } from '@/store/hooks'
 import { quarantineUnreadableValues } from '@/store/storage/quarantine.thunks'
 import { isRecordKey, isSnapshotKey, SETTINGS_KEY } from '@/store/storage/storageKeys'
-import { formatCount } from '@/utils/formatCount'
+import { formatCount } from '@/utils/format'
 
 import { SettingsRow } from './SettingsRow'
 

@@ -15,9 +15,11 @@ const exportText = serializeExport(savedTitles, new Date())
 
 async function renderSettings(storedValues = {}) {
 	const storage = createMemoryStorage(storedValues)
-	const { adapters, store, user } = await renderApp({ tab: 'Settings', adapters: { storage } })
-	const press = name => user.press(screen.getByRole('button', { name }))
-	return { files: adapters.files, storage, store, user, press }
+	const { adapters, store, user, pressButton } = await renderApp({
+		tab: 'Settings',
+		adapters: { storage }
+	})
+	return { files: adapters.files, storage, store, user, pressButton }
 }
 
 test.each([
@@ -25,27 +27,27 @@ test.each([
 	['Default depth: Top 50', 'All', { defaultDepth: 'all' }],
 	['Theme: System', 'Dark', { themePreference: 'dark' }]
 ])('"%s" can be changed to %s', async (rowName, optionName, expectedSettings) => {
-	const { storage, user, press } = await renderSettings()
+	const { storage, user, pressButton } = await renderSettings()
 
-	await press(rowName)
+	await pressButton(rowName)
 	await user.press(screen.getByRole('radio', { name: optionName }))
 
 	expect(JSON.parse(storage.values.get('settings'))).toMatchObject(expectedSettings)
 })
 
 test('"Clear search history" removes the stored queries', async () => {
-	const { storage, store, press } = await renderSettings()
+	const { storage, store, pressButton } = await renderSettings()
 	await act(async () => store.dispatch(recentQueryAdded('heist')))
 
-	await press('Clear search history')
+	await pressButton('Clear search history')
 
 	expect(JSON.parse(storage.values.get('settings')).recentQueries).toEqual([])
 })
 
 test('"Clear search history" does not claim to have cleared unreadable settings', async () => {
-	const { press } = await renderSettings({ settings: '{' })
+	const { pressButton } = await renderSettings({ settings: '{' })
 
-	await press('Clear search history')
+	await pressButton('Clear search history')
 
 	expect(screen.getByText(/^Earlier searches weren't cleared/)).toBeOnTheScreen()
 })
@@ -57,11 +59,11 @@ test('"Repair saved data" is absent while all data is readable', async () => {
 })
 
 test('"Repair saved data" makes unreadable settings writable', async () => {
-	const { storage, user, press } = await renderSettings({ settings: '{' })
-	await press('Repair saved data')
-	await press('Repair')
+	const { storage, user, pressButton } = await renderSettings({ settings: '{' })
+	await pressButton('Repair saved data')
+	await pressButton('Repair')
 
-	await press('Theme: System')
+	await pressButton('Theme: System')
 	await user.press(screen.getByRole('radio', { name: 'Dark' }))
 
 	expect(JSON.parse(storage.values.get('settings')).themePreference).toBe('dark')
@@ -71,35 +73,35 @@ test.each([
 	['Privacy', /stored on this device/],
 	['Credits', /Material Symbols/]
 ])('%s opens its page', async (name, expectedText) => {
-	const { press } = await renderSettings()
+	const { pressButton } = await renderSettings()
 
-	await press(name)
+	await pressButton(name)
 
 	expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 describe('export', () => {
 	test('shares a dated JSON file', async () => {
-		const { files, press } = await renderSettings(buildStoredValues(savedTitles))
+		const { files, pressButton } = await renderSettings(buildStoredValues(savedTitles))
 
-		await press('Export lists')
+		await pressButton('Export lists')
 
 		expect([...files.exports.keys()]).toEqual([expect.stringMatching(/^logline-[\d-]{10}\.json$/)])
 	})
 
 	test('says so when nothing is saved', async () => {
-		const { press } = await renderSettings()
+		const { pressButton } = await renderSettings()
 
-		await press('Export lists')
+		await pressButton('Export lists')
 
 		expect(screen.getByText(/Nothing to export yet/)).toBeOnTheScreen()
 	})
 
 	test('reports a failure', async () => {
-		const { files, press } = await renderSettings(buildStoredValues(savedTitles))
+		const { files, pressButton } = await renderSettings(buildStoredValues(savedTitles))
 		files.shareExport = () => Promise.reject(new Error('Disk full'))
 
-		await press('Export lists')
+		await pressButton('Export lists')
 
 		expect(screen.getByText(/couldn't be exported/)).toBeOnTheScreen()
 	})
@@ -113,31 +115,31 @@ describe('export', () => {
 
 describe('import', () => {
 	test('shows the counts and merges only after confirmation', async () => {
-		const { files, store, press } = await renderSettings()
+		const { files, store, pressButton } = await renderSettings()
 		files.textToPick = exportText
 
-		await press('Import lists')
+		await pressButton('Import lists')
 		expect(screen.getByText(/has 1 favorite, 0 Watch Later titles/)).toBeOnTheScreen()
 		expect(selectIsFavorite(store.getState(), title.id)).toBe(false)
-		await press('Import')
+		await pressButton('Import')
 
 		expect(selectIsFavorite(store.getState(), title.id)).toBe(true)
 	})
 
 	test('says when the file has nothing new', async () => {
-		const { files, press } = await renderSettings(buildStoredValues(savedTitles))
+		const { files, pressButton } = await renderSettings(buildStoredValues(savedTitles))
 		files.textToPick = exportText
 
-		await press('Import lists')
+		await pressButton('Import lists')
 
 		expect(screen.getByText('Nothing new')).toBeOnTheScreen()
 	})
 
 	test('names the problem of a truncated file and changes nothing', async () => {
-		const { files, storage, press } = await renderSettings()
+		const { files, storage, pressButton } = await renderSettings()
 		files.textToPick = exportText.slice(0, -1)
 
-		await press('Import lists')
+		await pressButton('Import lists')
 
 		expect(screen.getByText(/incomplete or damaged/)).toBeOnTheScreen()
 		expect(storage.values.size).toBe(0)
@@ -145,12 +147,12 @@ describe('import', () => {
 })
 
 test('"Delete all my data" requires the typed confirmation', async () => {
-	const { storage, user, press } = await renderSettings(buildStoredValues(savedTitles))
+	const { storage, user, pressButton } = await renderSettings(buildStoredValues(savedTitles))
 
-	await press('Delete all my data')
+	await pressButton('Delete all my data')
 	expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled()
 	await user.type(screen.getByLabelText('Type DELETE to confirm'), 'DELETE')
-	await press('Delete everything')
+	await pressButton('Delete everything')
 
 	expect(storage.values.size).toBe(0)
 })

@@ -1,5 +1,5 @@
 import type { ImportPreview } from '@/store/backup/backup.thunks'
-import { formatCount } from '@/utils/formatCount'
+import { formatCount } from '@/utils/format'
 
 function describeOutcome({ addedCount, replacedCount }: ImportPreview): string {
 	const changes = [

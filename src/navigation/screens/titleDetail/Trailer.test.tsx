@@ -5,9 +5,8 @@ import { createFakeNetwork } from '../../../../dev/network/fakeNetwork'
 
 const trailerUrl = 'https://www.youtube.com/watch?v=abcdefghijk'
 
-async function renderTrailer(adapters = {}) {
-	const { user } = await renderTitleDetail({ trailerUrl }, adapters)
-	return { pressButton: name => user.press(screen.getByRole('button', { name })) }
+function renderTrailer(adapters = {}) {
+	return renderTitleDetail({ trailerUrl }, adapters)
 }
 
 async function renderPlayingTrailer(adapters = {}) {
