@@ -1,4 +1,4 @@
-"""Helpers for tests that run real processes."""
+"""Running and polling real processes in tests."""
 
 import os
 import subprocess

@@ -16,14 +16,14 @@ from tests.processes import create_environment
 def run_cli(settings, tmp_path, monkeypatch):
     monkeypatch.chdir(tmp_path)
 
-    def run(*arguments, **environment):
+    def run_command(*arguments, **environment):
         get_settings.cache_clear()
         return CliRunner().invoke(
             app, arguments, env=create_environment(settings) | environment, catch_exceptions=False
         )
 
     write_json_lines(tmp_path / "titles.jsonl", [create_record("mv:1"), create_record("tv:2")])
-    yield run
+    yield run_command
     get_settings.cache_clear()
 
 

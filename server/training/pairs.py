@@ -66,7 +66,7 @@ class PairSampler:
         encoded_titles = (self._encode_title(index, title) for index, title in enumerate(titles))
         self._titles = [title for title in encoded_titles if title.stories]
         # Pairs are negatives only within their group. Across groups, the style of a text would
-        # give the answer away, and the encoder would memorize which titles people posted about.
+        # identify the answer, and the encoder would memorize which titles people posted about.
         self._task_groups = [
             [
                 self._create_task(0.13, self._sample_post, lambda title: len(title.posts)),

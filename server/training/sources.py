@@ -52,24 +52,24 @@ class TitleCollection:
         self._titles_by_name: defaultdict[str, list[Title]] = defaultdict(list)
 
     def match_by_year(self, name: str, year: int | None) -> Title:
-        for title in self._get_namesakes(name):
+        for title in self._get_titles_by_name(name):
             if year and title.year and abs(title.year - year) <= 1:
                 return title
         return self._add_title(Title(name, year))
 
     def match_by_story(self, name: str, story: str) -> Title:
-        for title in self._get_namesakes(name):
+        for title in self._get_titles_by_name(name):
             texts = [*title.stories, *title.descriptions]
             if any(_measure_word_overlap(story, text) >= MIN_WORD_OVERLAP for text in texts):
                 return title
         return self._add_title(Title(name))
 
-    def _get_namesakes(self, name: str) -> list[Title]:
+    def _get_titles_by_name(self, name: str) -> list[Title]:
         return self._titles_by_name[" ".join(tokenize(name))]
 
     def _add_title(self, title: Title) -> Title:
         self.titles.append(title)
-        self._get_namesakes(title.name).append(title)
+        self._get_titles_by_name(title.name).append(title)
         return title
 
 

@@ -1,4 +1,4 @@
-"""A load process dies under search traffic."""
+"""A load process is killed during search requests."""
 
 import signal
 import subprocess

@@ -68,7 +68,7 @@ def test_records_of_different_films_stay_apart(first_fields, second_fields):
     assert not are_merged(first_fields, second_fields)
 
 
-def test_namesakes_of_one_source_stay_apart():
+def test_records_of_one_source_with_equal_names_are_not_merged():
     records = [create_identity("mv:1", "native"), create_identity("mv:2", "native")]
 
     assign_title_ids(records)

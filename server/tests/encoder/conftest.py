@@ -14,7 +14,7 @@ TERM_VECTORS = {
 
 @pytest.fixture
 def create_encoder(tmp_path_factory):
-    def create(query_weights=(1, 1, 1, 1), document_weights=(1, 1, 1, 1)):
+    def write_and_load_encoder(query_weights=(1, 1, 1, 1), document_weights=(1, 1, 1, 1)):
         path = tmp_path_factory.mktemp("encoder") / "weights.npz"
         write_weights(
             path,
@@ -26,7 +26,7 @@ def create_encoder(tmp_path_factory):
         )
         return load_encoder(path)
 
-    return create
+    return write_and_load_encoder
 
 
 @pytest.fixture

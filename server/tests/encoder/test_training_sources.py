@@ -16,7 +16,7 @@ def write_gzip(path, lines):
 
 @pytest.fixture
 def read_sources(tmp_path):
-    def read(movies=(), starter=(), posts=(), documents=()):
+    def write_and_read_sources(movies=(), starter=(), posts=(), documents=()):
         metadata = '1\t/m/1\tThe Keeper\t1990-05-01\t\t90\t{}\t{}\t{"/m/2": "Drama"}'
         write_gzip(tmp_path / "open/cmu/movie.metadata.tsv.gz", [metadata])
         write_gzip(tmp_path / "open/cmu/plot_summaries.txt.gz", [f"1\t{PLOT}", "2\tNo metadata."])
@@ -26,7 +26,7 @@ def read_sources(tmp_path):
         (tmp_path / "starter.jsonl").write_text("\n".join(map(json.dumps, starter)))
         return read_titles(tmp_path, tmp_path)
 
-    return read
+    return write_and_read_sources
 
 
 def test_plot_has_its_metadata_and_no_markup(read_sources):
@@ -59,7 +59,7 @@ def test_starter_record_adds_its_tags(read_sources):
     ("synopsis", "expected_title_count"),
     [("A storm hits a lighthouse.", 1), ("Football goalie wins the cup.", 2)],
 )
-def test_post_joins_a_namesake_only_with_a_similar_story(
+def test_post_joins_a_title_of_its_name_only_with_a_similar_story(
     read_sources, synopsis, expected_title_count
 ):
     titles = read_sources(

@@ -27,7 +27,7 @@ def import_records(
 ) -> None:
     records = _read_records(options, summary, report_progress)
     if repeated_count := record_store.stage_records(connection, records):
-        summary.left_out_counts[REPEATED_ID_REASON] = repeated_count
+        summary.excluded_counts[REPEATED_ID_REASON] = repeated_count
 
     report_progress("Matching and storing records", 0, None)
     if options.replace:
@@ -40,7 +40,7 @@ def import_records(
         record.id in new_ids and record.title_id != record.id for record in assigned_records
     )
     summary.added_count = len(new_ids) - summary.merged_count
-    summary.updated_count = summary.row_count - summary.left_out_counts.total() - len(new_ids)
+    summary.updated_count = summary.row_count - summary.excluded_counts.total() - len(new_ids)
 
 
 def _read_rows(options: LoadOptions, summary: JobSummary) -> Iterator[tuple[str, ImportedRow]]:
@@ -66,9 +66,9 @@ def _read_records(
             case TitleRecord():
                 yield source, row
             case ExcludedRow():
-                summary.left_out_counts[row.reason] += 1
+                summary.excluded_counts[row.reason] += 1
             case InvalidRow() if options.skip_invalid:
-                summary.left_out_counts[INVALID_ROW_REASON] += 1
+                summary.excluded_counts[INVALID_ROW_REASON] += 1
                 summary.skipped_inputs.append(str(row))
             case InvalidRow():
                 raise CatalogError(

@@ -78,14 +78,14 @@ class NameMatcher:
 
     def __init__(self, source: str, identities: list[Identity]) -> None:
         own_records = [record for record in identities if record.source == source]
-        self._taken_title_ids = {record.title_id for record in own_records}
+        self._assigned_title_ids = {record.title_id for record in own_records}
         self._own_counts = Counter((get_name_key(record), record.year) for record in own_records)
         self._title_ids_with_imdb_id = {record.title_id for record in identities if record.imdb_id}
         self._by_name: dict[tuple[str, str], list[Identity]] = defaultdict(list)
         self._by_alternate_name: dict[tuple[str, str], list[Identity]] = defaultdict(list)
         self._by_person_and_year: dict[tuple[str, int | None], list[Identity]] = defaultdict(list)
         for record in identities:
-            if record.title_id and record.title_id not in self._taken_title_ids:
+            if record.title_id and record.title_id not in self._assigned_title_ids:
                 self._by_name[get_name_key(record)].append(record)
                 for key in get_alternate_name_keys(record):
                     self._by_alternate_name[key].append(record)
@@ -93,7 +93,7 @@ class NameMatcher:
                     self._by_person_and_year[person, record.year].append(record)
 
     def match_records(self, records: list[Identity]) -> None:
-        """Set `title_id` on each record that has exactly one candidate, surest rule first."""
+        """Set `title_id` on each record that has exactly one candidate, strictest rule first."""
         rules: list[Callable[[Identity], Iterable[Identity]]] = [
             self._find_by_name_and_year,
             self._find_by_name_and_cast,
@@ -106,10 +106,10 @@ class NameMatcher:
                     self._match_single_candidate(record, find_candidates(record))
 
     def _match_single_candidate(self, record: Identity, candidates: Iterable[Identity]) -> None:
-        title_ids = {candidate.title_id for candidate in candidates} - self._taken_title_ids
+        title_ids = {candidate.title_id for candidate in candidates} - self._assigned_title_ids
         if len(title_ids) == 1:
             record.title_id = title_ids.pop()
-            self._taken_title_ids.add(record.title_id)
+            self._assigned_title_ids.add(record.title_id)
 
     def _is_year_sufficient(self, record: Identity, other: Identity) -> bool:
         """Return whether the year identifies `record` among the records of its name."""
@@ -122,34 +122,34 @@ class NameMatcher:
         )
 
     def _find_by_name_and_year(self, record: Identity) -> list[Identity]:
-        namesakes = self._by_name.get(get_name_key(record), [])
-        return [other for other in namesakes if self._is_year_sufficient(record, other)]
+        candidates = self._by_name.get(get_name_key(record), [])
+        return [other for other in candidates if self._is_year_sufficient(record, other)]
 
     def _find_by_name_and_cast(self, record: Identity) -> list[Identity]:
-        namesakes = self._by_name.get(get_name_key(record), [])
-        return [other for other in namesakes if share_cast_and_period(record, other)]
+        candidates = self._by_name.get(get_name_key(record), [])
+        return [other for other in candidates if share_cast_and_period(record, other)]
 
     def _find_by_alternate_name(self, record: Identity) -> list[Identity]:
-        namesakes = list(self._by_alternate_name.get(get_name_key(record), []))
+        candidates = list(self._by_alternate_name.get(get_name_key(record), []))
         for key in get_alternate_name_keys(record):
-            namesakes += self._by_name.get(key, [])
+            candidates += self._by_name.get(key, [])
         return [
             other
-            for other in namesakes
+            for other in candidates
             if self._is_year_sufficient(record, other) or share_cast_and_period(record, other)
         ]
 
     def _find_by_similar_name_and_cast(self, record: Identity) -> list[Identity]:
-        colleagues = [
+        candidates = [
             other
             for person in get_cast(record)
             for other in self._by_person_and_year.get((person, record.year), [])
             if other.kind == record.kind and not (record.imdb_id and other.imdb_id)
         ]
-        shared_counts = Counter(other.id for other in colleagues)
+        shared_counts = Counter(other.id for other in candidates)
         return [
             other
-            for other in colleagues
+            for other in candidates
             if are_names_similar(record.name, other.name, shared_counts[other.id])
         ]
 
@@ -157,7 +157,7 @@ class NameMatcher:
 def assign_title_ids(identities: list[Identity]) -> list[Identity]:
     """Set the missing `title_id`s and return the records that received one.
 
-    A record that matches no title founds one under its own id. Existing assignments never
+    A record that matches no title creates one under its own id. Existing assignments never
     change, so a title keeps the id under which users saved it.
     """
     new_records = sorted(

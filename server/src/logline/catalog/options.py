@@ -17,7 +17,7 @@ class FileFormat(StrEnum):
 STARTER_SOURCE = "starter"
 
 SOURCE_PRECEDENCE: tuple[str, ...] = (STARTER_SOURCE, *FileFormat)
-"""When the records of one title disagree, the source that comes first here wins."""
+"""When the records of one title disagree, the earliest source here takes precedence."""
 
 
 class LoadOptions(BaseModel):

@@ -32,7 +32,7 @@ ID_PREFIXES = {"movie": "mv:", "tv": "tv:"}
 _COMPUTED_KEYS = {"ishiddengem", "thumbnailurl"}
 
 
-def _lower_case(value: object) -> object:
+def _normalize_case(value: object) -> object:
     return value.strip().lower() if isinstance(value, str) else value
 
 
@@ -93,7 +93,7 @@ def _normalize_key(key: str) -> str:
     return key.strip().replace("_", "").lower()
 
 
-LowerCase = BeforeValidator(_lower_case)
+LowerCase = BeforeValidator(_normalize_case)
 NotBoolean = BeforeValidator(_reject_boolean)
 Label = Annotated[str, StringConstraints(min_length=1, max_length=500), AfterValidator(_reject_nul)]
 WebUrl = Annotated[str, StringConstraints(max_length=2000), AfterValidator(_require_web_url)]

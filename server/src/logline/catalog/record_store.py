@@ -41,9 +41,9 @@ class StoredTitle:
 
 
 def stage_records(connection: Connection, records: Iterable[tuple[str, TitleRecord]]) -> int:
-    """Copy (source, record) pairs to a temporary table, where the last record of an id wins.
+    """Copy (source, record) pairs to a temporary table, keeping the last record of each id.
 
-    Returns the number of records that lost.
+    Return the number of discarded records.
     """
     connection.execute(
         text(

@@ -17,7 +17,7 @@ class JobSummary:
     added_count: int = 0
     updated_count: int = 0
     merged_count: int = 0
-    left_out_counts: Counter[str] = field(default_factory=Counter)
+    excluded_counts: Counter[str] = field(default_factory=Counter)
     poster_count: int = 0
     skipped_inputs: list[str] = field(default_factory=list)
     """One message per invalid row, empty file or unusable poster."""
@@ -30,11 +30,11 @@ class JobSummary:
             lines.append(
                 f"Read {_format_count(self.row_count, 'row')}: {self.added_count:,} added, "
                 f"{self.updated_count:,} updated, {self.merged_count:,} merged, "
-                f"{self.left_out_counts.total():,} left out."
+                f"{self.excluded_counts.total():,} left out."
             )
             lines += [
                 f"  {count:,} left out: {reason}"
-                for reason, count in self.left_out_counts.most_common()
+                for reason, count in self.excluded_counts.most_common()
             ]
         if self.poster_count:
             lines.append(f"Stored {_format_count(self.poster_count, 'poster')}.")

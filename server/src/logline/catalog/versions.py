@@ -19,7 +19,7 @@ CATALOG_LOCK_KEY = int.from_bytes(b"logline")
 def lock_catalog(engine: Engine, report_progress: ReportProgress) -> Iterator[Connection]:
     """Open the one transaction that may change the catalog, and commit it on success.
 
-    If the process dies, PostgreSQL rolls the transaction back and releases the lock.
+    If the process is killed, PostgreSQL rolls the transaction back and releases the lock.
     """
     with engine.begin() as connection:
         if not connection.scalar(select(func.pg_try_advisory_xact_lock(CATALOG_LOCK_KEY))):

@@ -56,8 +56,8 @@ def score_term_matches(
     """
     term_ids, counts = encoder.vocabulary.count_terms(query)
     weights = encoder.query_weights[term_ids] * counts**TERM_FREQUENCY_EXPONENT
-    heaviest = np.argsort(weights)[-MAX_QUERY_TERM_COUNT:]
-    term_ids, weights = term_ids[heaviest], weights[heaviest]
+    top_indices = np.argsort(weights)[-MAX_QUERY_TERM_COUNT:]
+    term_ids, weights = term_ids[top_indices], weights[top_indices]
 
     soft_frequencies = (term_frequencies @ _build_match_matrix(encoder, term_ids)).toarray()
     saturated = soft_frequencies / (soft_frequencies + SATURATION)

@@ -8,12 +8,12 @@ from tests.catalog.importers.cmu_corpus import write_cmu_corpus
 
 @pytest.fixture
 def read_movie(tmp_path):
-    def read(**fields):
+    def read_corpus(**fields):
         write_cmu_corpus(tmp_path, **fields)
         [row] = read_cmu_corpus(tmp_path)
         return row
 
-    return read
+    return read_corpus
 
 
 def test_the_three_files_are_joined(read_movie):
@@ -45,12 +45,12 @@ def test_a_missing_or_impossible_runtime_is_unknown(read_movie, runtime):
 
 
 @pytest.mark.parametrize("genre", ["Pornographic movie", "Adult", "Pinku eiga"])
-def test_an_adult_title_is_left_out(read_movie, genre):
+def test_an_adult_title_is_excluded(read_movie, genre):
     assert read_movie(genres=[genre]) == ADULT_TITLE
 
 
 @pytest.mark.parametrize("plot", ["{{Plot}}", "--> *Ada Quill as Purser *Bo Marsh *Cy Reed"])
-def test_a_plot_without_prose_is_left_out(read_movie, plot):
+def test_a_plot_without_prose_is_excluded(read_movie, plot):
     assert read_movie(plot=plot) == ExcludedRow("plot without prose")
 
 

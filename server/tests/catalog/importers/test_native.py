@@ -22,12 +22,12 @@ LINE = json.dumps(RECORD, ensure_ascii=False)
 
 @pytest.fixture
 def read_content(tmp_path):
-    def read(content, name="titles.jsonl"):
+    def read_file(content, name="titles.jsonl"):
         path = tmp_path / name
         path.write_bytes(content if isinstance(content, bytes) else content.encode())
         return list(read_native_file(path))
 
-    return read
+    return read_file
 
 
 @pytest.mark.parametrize("content", [f"\ufeff{LINE}", f"{LINE}\r\n", f"\n  \n{LINE}\n\n"])

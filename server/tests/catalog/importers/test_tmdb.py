@@ -91,5 +91,5 @@ def test_watch_providers_are_listed_once_and_credited(read_movie):
     assert "JustWatch" in record.attribution[1].text
 
 
-def test_an_adult_title_is_left_out(read_movie):
+def test_an_adult_title_is_excluded(read_movie):
     assert read_movie({"adult": True}) == ADULT_TITLE

@@ -76,7 +76,7 @@ def test_every_optional_field_may_be_null(read_show):
     assert read_show(**nulls).name == "Harbor Watch"
 
 
-def test_an_adult_title_is_left_out(read_show):
+def test_an_adult_title_is_excluded(read_show):
     assert read_show(genres=["Adult"]) == ADULT_TITLE
 
 

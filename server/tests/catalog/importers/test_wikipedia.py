@@ -38,7 +38,7 @@ def test_a_film_that_two_years_list_has_one_id_and_the_year_of_its_article(read_
 
 
 @pytest.mark.parametrize("fields", [{"href": None}, {"extract": ""}])
-def test_a_row_without_an_article_is_left_out(read_movie, fields):
+def test_a_row_without_an_article_is_excluded(read_movie, fields):
     assert read_movie(**fields) == ExcludedRow("no Wikipedia article")
 
 
@@ -54,7 +54,7 @@ def test_a_row_without_an_article_is_left_out(read_movie, fields):
         "These are the known films of Bo Marsh, an American actor.",
     ],
 )
-def test_a_link_to_another_work_is_left_out(read_movie, extract):
+def test_a_link_to_another_work_is_excluded(read_movie, extract):
     assert read_movie(extract=extract) == ExcludedRow("the article is about another work")
 
 
@@ -74,7 +74,7 @@ def test_the_disambiguation_of_an_article_name_is_removed(read_movie):
 
 
 @pytest.mark.parametrize("description", ["pornographic film", "softcore comedy film"])
-def test_an_adult_title_is_left_out(read_movie, description):
+def test_an_adult_title_is_excluded(read_movie, description):
     assert read_movie(extract=f"Night Ferry is a 1990 {description}.") == ADULT_TITLE
 
 

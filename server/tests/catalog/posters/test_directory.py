@@ -10,11 +10,11 @@ def load_poster(load_records, tmp_path):
     directory = tmp_path / "input"
     directory.mkdir()
 
-    def load(content, name="mv_1.png"):
+    def load_file(content, name="mv_1.png"):
         (directory / name).write_bytes(content)
         return load_records([create_record("mv:1")], posters_directory=directory)
 
-    return load
+    return load_file
 
 
 def describe_poster(settings, url):

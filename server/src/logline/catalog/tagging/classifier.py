@@ -11,7 +11,7 @@ Matrix = NDArray[np.float32]
 
 L2_PENALTY = 2.0
 MAX_ITERATIONS = 60
-# L-BFGS converges sooner when the few shared weights, which every label pulls, take smaller steps.
+# The shared weights get gradients from all labels, so L-BFGS converges sooner with smaller steps.
 SHARED_WEIGHT_SCALE = 0.1
 
 

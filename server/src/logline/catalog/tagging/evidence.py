@@ -16,7 +16,7 @@ from logline.titles.schemas import IndexedTitle
 LABELS: tuple[Tag, ...] = (*Genre, *Mood, *Vibe)
 LABEL_COLUMNS: dict[str, int] = {label: column for column, label in enumerate(LABELS)}
 
-# A plot states its premise first; the rest is mostly incident, and costs time.
+# A plot states its premise first; the rest adds little evidence and slows the encoding.
 MAX_PLOT_LENGTH = 400
 # Each keyword of a longer list counts for less, because such lists include minor details.
 FULL_WEIGHT_KEYWORD_COUNT = 6
