@@ -129,6 +129,14 @@ def test_an_unreachable_database_names_the_remedy(run_cli, tmp_path):
     assert "Start it, or correct DATABASE_URL" in get_error_line(result)
 
 
+def test_a_refused_login_names_the_remedy(run_cli, engine):
+    url = engine.url.set(username="logline_absent_role")
+
+    result = run_cli("migrate", DATABASE_URL=url.render_as_string(hide_password=False))
+
+    assert "postgresql://USER:PASSWORD@" in get_error_line(result)
+
+
 def test_an_unreachable_broker_names_the_remedy(run_cli, tmp_path):
     broker_url = f"redis+socket://{tmp_path}/absent.sock"
 

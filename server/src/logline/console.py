@@ -1,5 +1,6 @@
 """Terminal output of the CLI: expected failures and progress."""
 
+import re
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -52,6 +53,11 @@ def report_expected_errors() -> Iterator[None]:
             raise
         if "database" in reason and "does not exist" in reason:
             exit_with_error(f"PostgreSQL: {reason}. Run `logline migrate --create-database`.")
+        if re.search(r"\b(authentication|password|role)\b", reason):
+            exit_with_error(
+                f"PostgreSQL: {reason}. Set DATABASE_URL, in the environment or in .env, "
+                "to an address like postgresql://USER:PASSWORD@localhost/logline."
+            )
         exit_with_error(f"Cannot use PostgreSQL: {reason}. Start it, or correct DATABASE_URL.")
 
 
