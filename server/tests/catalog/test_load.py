@@ -86,7 +86,7 @@ def test_the_summary_of_one_title_is_singular(load_records):
     ]
 
 
-def test_the_last_row_of_a_repeated_id_wins(load_records, read_published_titles):
+def test_the_last_row_of_a_repeated_id_is_kept(load_records, read_published_titles):
     load_records([create_record(name="First"), create_record(name="Last")])
 
     assert read_published_titles()["mv:1"].name == "Last"

@@ -64,7 +64,7 @@ def test_records_of_the_same_film_merge(first_fields, second_fields):
         ({"cast_names": CAST}, {"cast_names": CAST, "name": "Night Ferry Returns", "year": 1991}),
     ],
 )
-def test_records_of_different_films_stay_apart(first_fields, second_fields):
+def test_records_of_different_films_are_not_merged(first_fields, second_fields):
     assert not are_merged(first_fields, second_fields)
 
 

@@ -15,7 +15,7 @@ def test_similar_term_scores_between_an_exact_and_an_unrelated_term(encoder):
     assert 1 > exact > similar > unrelated == 0
 
 
-def test_matching_every_query_term_beats_repeating_one(encoder):
+def test_matching_every_query_term_scores_above_repeating_one(encoder):
     both, one = score_documents(encoder, "ghost ship", ["ghost boat", "ghost " * 20])
 
     assert both > one
@@ -27,7 +27,7 @@ def test_match_in_a_long_document_counts_less(encoder):
     assert short > long
 
 
-def test_heavier_query_term_counts_more(create_encoder):
+def test_query_term_with_a_higher_weight_counts_more(create_encoder):
     encoder = create_encoder(query_weights=(1, 1, 3, 1))
 
     ghost, ship = score_documents(encoder, "ghost ship", ["ghost", "ship"])

@@ -87,7 +87,7 @@ test('lists above the import limit are exported as several files that all import
 	expect(new Set(storage.values.keys())).toEqual(expectedKeys)
 }, 60_000)
 
-test('the newer version of each field wins', async () => {
+test('the newer version of each field is kept', async () => {
 	const device = await launchDevice([
 		{
 			title: heat,

@@ -44,7 +44,7 @@ def test_an_unusable_response_is_skipped_with_its_reason(download_path, path, ex
     assert download_path(path).skipped_inputs == [f"poster of mv:1: {expected_reason}"]
 
 
-def test_a_trickling_response_times_out(download_path, monkeypatch):
+def test_a_slow_response_times_out(download_path, monkeypatch):
     monkeypatch.setattr(download, "DOWNLOAD_TIMEOUT_SECONDS", 0.1)
 
     assert "no complete response" in download_path("/slow").skipped_inputs[0]
