@@ -77,7 +77,7 @@ def test_exact_search_pages_within_its_limit(starter):
     assert starter.search_exact("man", limit=15, offset=10, pageSize=10) == pool[10:] != []
 
 
-@settings(derandomize=True, max_examples=50)
+@settings(max_examples=50)
 @given(st.lists(st.sampled_from([0, 0.5, 7.25, 1e6, None])))
 def test_sort_descending_puts_missing_values_last_and_breaks_ties_by_index(values):
     expected = sorted(range(len(values)), key=lambda i: (values[i] is None, -(values[i] or 0), i))

@@ -11,7 +11,7 @@ import bm25s
 import numpy as np
 from numpy.typing import NDArray
 
-from logline.index.arrays import Floats
+from logline.index.arrays import Floats, Mask
 
 
 @dataclass(frozen=True)
@@ -40,8 +40,15 @@ class TokenIndex:
     def find_documents(self, token: str) -> NDArray[np.int32]:
         """Return the documents that contain `token`, in ascending order."""
         offsets, token_id = self.bm25.scores["indptr"], self.bm25.vocab_dict.get(token)
+        # The id 0 is the empty token, which only pads empty documents.
         start, end = offsets[token_id : token_id + 2] if token_id else (0, 0)
         return np.asarray(self.bm25.scores["indices"][start:end])
+
+    def build_document_mask(self, token: str) -> Mask:
+        """Return, per document, whether it contains `token`."""
+        mask = np.zeros(len(self), dtype=np.bool_)
+        mask[self.find_documents(token)] = True
+        return mask
 
     def score_documents(self, tokens: Iterable[str]) -> Floats:
         """Return every document's score for the distinct `tokens`; unknown ones add nothing."""

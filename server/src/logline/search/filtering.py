@@ -1,8 +1,13 @@
+from collections.abc import Iterable
+
 import numpy as np
 
 from logline.index.arrays import Mask
 from logline.index.columns import TitleColumns
 from logline.search.schemas import BaseFilters
+from logline.taxonomy import Certification
+
+MATURE_CERTIFICATIONS = (Certification.R, Certification.NC_17, Certification.TV_MA)
 
 
 def build_filter_mask(columns: TitleColumns, filters: BaseFilters) -> Mask:
@@ -15,7 +20,7 @@ def build_filter_mask(columns: TitleColumns, filters: BaseFilters) -> Mask:
     for genre in filters.genre_exclude:
         mask &= ~columns.get_label_mask(genre)
     if filters.certifications:
-        mask &= np.any([columns.get_label_mask(label) for label in filters.certifications], axis=0)
+        mask &= build_any_label_mask(columns, filters.certifications)
     if filters.year_from is not None:
         mask &= columns.years >= filters.year_from
     if filters.year_to is not None:
@@ -24,4 +29,12 @@ def build_filter_mask(columns: TitleColumns, filters: BaseFilters) -> Mask:
         mask &= columns.runtimes <= filters.max_runtime_min
     if filters.hidden_gems_only:
         mask &= columns.is_hidden_gem
+    return mask
+
+
+def build_any_label_mask(columns: TitleColumns, labels: Iterable[str]) -> Mask:
+    """Return which rows have at least one of `labels`."""
+    mask = np.zeros(len(columns), dtype=np.bool_)
+    for label in labels:
+        mask |= columns.get_label_mask(label)
     return mask

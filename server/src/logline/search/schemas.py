@@ -107,7 +107,7 @@ class MeaningResponse(ResponseModel):
     next: int | None = Field(description="The offset of the next page.")
     total_count: int = Field(description="The size of the pool.")
     catalog_version: int
-    title_matches: list[Title] = Field(description="Titles whose name is a near-certain match.")
+    title_matches: list[Title] = Field(description="Titles that the text almost certainly names.")
     inferred_filters: list[InferredFilter]
 
 

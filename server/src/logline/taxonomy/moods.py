@@ -9,7 +9,8 @@ class Mood(Tag):
         "A gentle, warm and charming story with low stakes, kind neighbors, friendship, home, "
         "food and small pleasures.",
         "cosy, comfort, comforting, comfy, gentle, wholesome, relaxing, rainy day, rainy sunday, "
-        "lazy sunday, low stakes, charming, chill",
+        "lazy sunday, low stakes, charming, chill, unwind, easy watch, easy to watch, after a "
+        "long day",
     )
     TENSE = (
         "tense",
@@ -29,7 +30,7 @@ class Mood(Tag):
         "feel-good",
         "An uplifting, heartwarming comedy full of joy, friendship, optimism and a happy ending.",
         "heartwarming, uplifting, happy, cheerful, upbeat, lighthearted, light-hearted, joyful, "
-        "cheer me up, happy ending",
+        "cheer me up, happy ending, something light, something fun, happier",
     )
     ROMANTIC = (
         "romantic",
@@ -39,19 +40,19 @@ class Mood(Tag):
     FUNNY = (
         "funny",
         "A hilarious comedy of jokes, silly mishaps, witty banter and absurd situations.",
-        "hilarious, laugh, laughs, make me laugh, silly, goofy, witty, humorous, comedic",
+        "hilarious, laugh, laughs, make me laugh, silly, goofy, witty, humorous, comedic, funnier",
     )
     SCARY = (
         "scary",
         "A terrifying horror story of dread, evil, hauntings, killers and things in the dark.",
         "frightening, terrifying, creepy, spooky, chilling, eerie, horrifying, scare me, jump "
-        "scares",
+        "scares, scarier",
     )
     TEARJERKER = (
         "tearjerker",
         "A heartbreaking, emotional drama of love, loss, illness, sacrifice and saying goodbye.",
         "sad, cry, make me cry, good cry, heartbreaking, emotional, moving, tragic, weepy, "
-        "bittersweet",
+        "bittersweet, sadder",
     )
     EPIC = (
         "epic",
@@ -62,7 +63,8 @@ class Mood(Tag):
     DARK = (
         "dark",
         "A bleak, gritty and disturbing story of violence, cruelty, obsession and moral decay.",
-        "bleak, gritty, grim, disturbing, brutal, twisted, depressing, nihilistic, unsettling",
+        "bleak, gritty, grim, disturbing, brutal, twisted, depressing, nihilistic, unsettling, "
+        "darker",
     )
     INSPIRING = (
         "inspiring",

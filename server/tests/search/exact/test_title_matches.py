@@ -17,3 +17,14 @@ def test_description_has_no_title_match(starter, text):
 
 def test_title_match_obeys_the_explicit_filters(starter):
     assert get_matched_names(starter, "the shining", filters={"genreExclude": ["Horror"]}) == []
+
+
+def test_first_word_of_a_name_that_describes_nothing_is_a_title_match(starter):
+    assert get_matched_names(starter, "shawshank") == ["The Shawshank Redemption"]
+
+
+@pytest.mark.parametrize("text", ["up", "inception"])
+def test_name_that_describes_nothing_lists_similar_titles(starter, text):
+    title_id = starter.search_meaning(text)["titleMatches"][0]["id"]
+
+    assert starter.find_ids(text) == starter.find_ids(seedTitleId=title_id) != []

@@ -71,7 +71,17 @@ def test_mood_results_include_little_known_titles(starter):
 
 
 @pytest.mark.parametrize(
-    "text", ["asdf qwer zxcv", "xkcdq blorf", "lorem ipsum dolor", "qwerty", "sdfsdf", "%%% ^^^"]
+    "text",
+    [
+        "asdf qwer zxcv",
+        "xkcdq blorf",
+        "lorem ipsum dolor",
+        "qwerty",
+        "sdfsdf",
+        "%%% ^^^",
+        "of the",
+        "...",
+    ],
 )
 def test_gibberish_finds_nothing(starter, text):
     assert starter.find_titles(text) == []
@@ -79,3 +89,63 @@ def test_gibberish_finds_nothing(starter, text):
 
 def test_more_like_this_finds_the_sequel(starter):
     assert "Aliens" in starter.find_names(seedTitleId="mv:348", topK=5)
+
+
+def test_more_like_this_reaches_beyond_the_sequels(starter):
+    assert len(starter.find_ids("like star wars")) >= 20
+
+
+@pytest.mark.parametrize("text", ["something to watch with my kids", "spooky, for a 6 year old"])
+def test_titles_for_children_are_not_mature(starter, text):
+    certifications = {title["certification"] for title in starter.find_titles(text, topK=10)}
+
+    assert certifications
+    assert certifications.isdisjoint({"R", "NC-17", "TV-14", "TV-MA"})
+
+
+def test_possessive_children_names_the_audience(starter):
+    assert starter.find_ids("children's adventure") == starter.find_ids("for kids adventure") != []
+
+
+def test_children_as_characters_do_not_name_the_audience(starter):
+    results = starter.search_meaning("clown kills children")["results"]
+
+    assert {"Family" in result["matchReasons"] for result in results} == {False}
+
+
+@pytest.mark.parametrize("text", ["best movies", "top rated shows", "greatest films of all time"])
+def test_asking_for_the_best_browses_by_rating(starter, text):
+    assert min(title["rating"] for title in starter.find_titles(text, topK=10)) >= 8
+
+
+@pytest.mark.parametrize("text", ["what should i watch", "surprise me", "something popular"])
+def test_request_without_a_description_browses(starter, text):
+    assert starter.find_ids(text) == starter.find_ids(filters={"type": "both"})
+
+
+@pytest.mark.parametrize(
+    ("text", "mood"),
+    [("\N{FACE WITH TEARS OF JOY}", "funny"), ("something light", "feel-good"), ("darker", "dark")],
+)
+def test_paraphrase_finds_its_mood(starter, text, mood):
+    assert {mood in title["moods"] for title in starter.find_titles(text, topK=10)} == {True}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_reason"), [("ww2", "World War II"), ("robots", "Robots and AI")]
+)
+def test_reason_is_the_display_name_of_its_vibe(starter, text, expected_reason):
+    assert starter.search_meaning(text)["results"][0]["matchReasons"][0] == expected_reason
+
+
+def test_reasons_do_not_repeat_a_person_as_quoted_words(starter):
+    reasons = starter.search_meaning("tom hanks island")["results"][0]["matchReasons"]
+
+    assert reasons[:2] == ["Tom Hanks", "Mentions \u201cisland\u201d"]
+
+
+def test_reasons_do_not_quote_a_weak_word(starter):
+    results = starter.search_meaning("guy talks to a volleyball on an island")["results"]
+
+    assert results
+    assert not any("talks" in reason for result in results for reason in result["matchReasons"])

@@ -33,8 +33,9 @@ RECORDS = [
         synopsis="Kind neighbors help a baker reopen her village shop.",
         moods=["cozy"],
         vibes=["small town"],
-        popularity=1,
+        popularity=0,
     ),
+    create_record("mv:0", synopsis="An astronaut orbits a comet."),
 ]
 
 
@@ -52,7 +53,7 @@ def test_mood_word_in_a_name_is_no_evidence(catalog):
 
 
 def test_empty_text_with_a_filter_browses_by_popularity(catalog):
-    assert catalog.find_ids(filters={"type": "movie"}) == ["mv:2", "mv:3", "mv:1", "mv:4"]
+    assert catalog.find_ids(filters={"type": "movie"}) == ["mv:2", "mv:3", "mv:1", "mv:4", "mv:0"]
 
 
 def test_seed_ranks_by_the_stored_title_and_omits_it(catalog):

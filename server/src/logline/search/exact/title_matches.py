@@ -3,14 +3,16 @@
 from logline.encoder import load_encoder, tokenize
 from logline.index.arrays import Mask
 from logline.index.label_phrases import find_label_phrases
-from logline.index.name_forms import get_letter_key
+from logline.index.name_forms import get_letter_key, get_word_key, normalize_title
+from logline.index.names import FULL_CONTAINMENT
 from logline.index.search_index import SearchIndex
-from logline.search.exact.candidates import select_similar_entries
+from logline.search.exact.candidates import filter_entries, select_similar_entries
 from logline.search.exact.costs import compute_misspelling_costs, compute_title_costs
 from logline.search.exact.query import parse_name_queries
 
 MAX_TEXT_LENGTH = 70
 MAX_MATCH_COUNT = 3
+MIN_PARTIAL_NAME_LENGTH = 5
 MAX_COST_DIFFERENCE = 2.5
 # The limit on a match's total cost, most of which is the title's obscurity if the name is right.
 MAX_COST = 10.0
@@ -47,3 +49,15 @@ def find_title_matches(index: SearchIndex, text: str, mask: Mask) -> list[int]:
     cost_limit = min(costs_by_row.values(), default=0) + MAX_COST_DIFFERENCE
     ranked = sorted((cost, row) for row, cost in costs_by_row.items() if cost <= cost_limit)
     return [row for _, row in ranked[:MAX_MATCH_COUNT]]
+
+
+def find_partial_title_matches(index: SearchIndex, text: str, mask: Mask) -> list[int]:
+    """Return rows of `mask` whose name begins with the words of `text`, best known first."""
+    name = normalize_title(text)
+    if len(text) > MAX_TEXT_LENGTH or len(get_letter_key(name)) < MIN_PARTIAL_NAME_LENGTH:
+        return []
+
+    names, word_key = index.names, get_word_key(name)
+    entries = filter_entries(index, names.compute_containment(name) >= FULL_CONTAINMENT, mask)
+    rows = {int(names.rows[i]) for i in entries if names.word_keys[i].startswith(word_key)}
+    return sorted(rows, key=lambda row: (-index.columns.vote_priors[row], row))[:MAX_MATCH_COUNT]

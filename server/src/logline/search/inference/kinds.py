@@ -1,11 +1,13 @@
 """Movie or show."""
 
 import re
+from collections.abc import Iterator
 
 import numpy as np
 
 from logline.index.columns import TitleColumns
-from logline.search.inference.inference import Inference, is_request
+from logline.search.inference.inference import Inference, find_prefix, is_request
+from logline.search.labels import ends_with_label
 
 KIND_WORD = re.compile(
     r"\b(?:(?P<movie>(?:tv )?(?:movies?|films?(?! noir)|flicks?))"
@@ -22,18 +24,21 @@ ALTERNATIVE = re.compile(r" ?(?:/|or|and) ?(?:an? )?")
 NEGATION_PREFIX = re.compile(r"\b(?:not|no) (?:an? )?$")
 
 
-def infer_kind(text: str, columns: TitleColumns) -> list[Inference]:
-    first, second = [*KIND_WORD.finditer(text), None, None][:2]
+def infer_kind(text: str, columns: TitleColumns) -> Iterator[Inference]:
+    kind_words = KIND_WORD.finditer(text)
+    first, second = next(kind_words, None), next(kind_words, None)
     if first is None or STORY_PREFIX.search(text, 0, first.start()):
-        return []
+        return
     if second and ALTERNATIVE.fullmatch(text, first.end(), second.start()):
-        return []
+        return
 
-    negation = NEGATION_PREFIX.search(text, 0, first.start())
-    is_tv = bool(first["movie"]) == bool(negation)
+    negation = find_prefix(text, first.start(), NEGATION_PREFIX)
+    names_tv = not first["movie"]
+    is_tv = not names_tv if negation else names_tv
     key, label = ("type:tv", "TV") if is_tv else ("type:movie", "Movies")
     start = negation.start() if negation else first.start()
-    # A format such as "sitcom" also describes the title, so it stays in the text.
-    span = (start, start if first["format"] else first.end())
+    # "miniseries" and "family movie" also describe the title, so they stay in the text.
+    is_descriptive = first["format"] or ends_with_label(text[: first.end()])
+    span = (start, start if is_descriptive else first.end())
     fits = (columns.is_tv == is_tv).astype(np.float32)
-    return [Inference("kind", key, label, span, fits, is_certain=is_request(text))]
+    yield Inference("kind", key, label, span, fits, is_certain=is_request(text))

@@ -1,14 +1,23 @@
 """Credited people: "with Tom Hanks", "directed by Agnes Varda", "no Adam Sandler"."""
 
 import re
-import string
+from collections.abc import Iterator
+from functools import lru_cache
 
 import numpy as np
 
-from logline.encoder import load_encoder
 from logline.index.name_forms import normalize_title
 from logline.index.search_index import SearchIndex
-from logline.search.inference.inference import Inference, is_request
+from logline.search.inference.inference import (
+    Inference,
+    TitleReader,
+    find_prefix,
+    has_prefix,
+    is_request,
+)
+from logline.search.inference.negations import create_exclusion
+from logline.search.words import get_frequent_words
+from logline.titles.schemas import Title
 
 NAME_WORD = re.compile(r"[^\W\d_]+(?:'(?!s\b)[^\W\d_]+)?")
 NAME_WORD_COUNTS = (4, 3, 2)
@@ -19,42 +28,51 @@ OTHER_MEANING_PREFIX = re.compile(r"\b(?:like|about|named|called) (?:an? )?$")
 MIN_UNCUED_CREDIT_COUNT = 3
 COMMON_WORD_COUNT = 1000
 
+normalize_word = lru_cache(maxsize=10_000)(normalize_title)
 
-def infer_people(text: str, index: SearchIndex) -> list[Inference]:
+
+def infer_people(text: str, index: SearchIndex, read_title: TitleReader) -> Iterator[Inference]:
     words = list(NAME_WORD.finditer(text))
-    normalized_words = [normalize_title(word[0]) for word in words]
-    inferences: list[Inference] = []
+    normalized_words = [normalize_word(word[0]) for word in words]
+    previous_end = 0
     for position, word in enumerate(words):
-        if inferences and word.start() < inferences[-1].span[1]:
+        if word.start() < previous_end:
             continue
         for word_count in NAME_WORD_COUNTS:
             name_words = normalized_words[position : position + word_count]
-            if len(name_words) == word_count and " ".join(name_words) in index.people:
+            name = " ".join(name_words)
+            if len(name_words) == word_count and name in index.people:
                 span = (word.start(), words[position + word_count - 1].end())
-                inferences += infer_person(text, span, " ".join(name_words), index)
+                if inference := infer_person(text, span, name, index, read_title):
+                    previous_end = span[1]
+                    yield inference
                 break
-    return inferences
 
 
 def infer_person(
-    text: str, span: tuple[int, int], name: str, index: SearchIndex
-) -> list[Inference]:
+    text: str, span: tuple[int, int], name: str, index: SearchIndex, read_title: TitleReader
+) -> Inference | None:
     start, end = span
-    is_credited = index.people.score_documents([name]) > 0
-    cue = CUE.search(text, 0, start)
-    is_established = np.count_nonzero(is_credited) >= MIN_UNCUED_CREDIT_COUNT
-    common_words = load_encoder().vocabulary.words[:COMMON_WORD_COUNT]
-    is_distinctive = any(word not in common_words for word in name.split())
-    if OTHER_MEANING_PREFIX.search(text, 0, start) or not (
+    rows = index.people.find_documents(name)
+    cue = find_prefix(text, start, CUE)
+    is_established = len(rows) >= MIN_UNCUED_CREDIT_COUNT
+    is_distinctive = not get_frequent_words(COMMON_WORD_COUNT).issuperset(name.split())
+    if has_prefix(text, start, OTHER_MEANING_PREFIX) or not (
         is_established or (cue and is_distinctive)
     ):
-        return []
+        return None
 
-    display_name = string.capwords(text[start:end])
+    display_name = find_display_name(read_title(int(rows[0])), name)
     span = (cue.start() if cue else start, end)
+    is_credited = index.people.build_document_mask(name)
     if cue and cue["negation"]:
-        fits = (~is_credited).astype(np.float32)
-        return [Inference("exclusion", f"exclude:{name}", f"No {display_name}", span, fits, True)]
+        return create_exclusion(name, f"No {display_name}", span, is_credited)
     fits = is_credited.astype(np.float32)
     is_certain = is_request(text) and cue is not None
-    return [Inference("people", f"person:{name}", display_name, span, fits, is_certain)]
+    return Inference("people", f"person:{name}", display_name, span, fits, is_certain)
+
+
+def find_display_name(title: Title, name: str) -> str:
+    """Return the normalized `name` as `title` credits it, such as "Leonardo DiCaprio"."""
+    people = (credit.person for credit in title.cast if normalize_title(credit.person) == name)
+    return next(people, name.title())

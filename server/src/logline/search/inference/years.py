@@ -1,12 +1,14 @@
 """Release years: "90s", "late eighties", "2010-2015", "before 2000"."""
 
 import re
-from datetime import date
+from collections.abc import Iterator
+from datetime import MAXYEAR, MINYEAR, date
 
 import numpy as np
 
+from logline.index.arrays import Floats
 from logline.index.columns import TitleColumns
-from logline.search.inference.inference import Inference, is_request
+from logline.search.inference.inference import Inference, find_prefix, has_prefix, is_request
 
 DECADE_WORDS = [
     "twenties", "thirties", "forties", "fifties", "sixties", "seventies", "eighties", "nineties"
@@ -18,9 +20,15 @@ PERIOD = re.compile(
 )
 PERIOD_JOINER = re.compile(r" ?(?:[-\u2013/,]|to|or|and) ?(?:the )?")
 BOUND_PREFIX = re.compile(
-    r"\b(?:(before|pre|older than)|(after|post|newer than)|(since))[- ](?:the )?$"
+    r"\b(?:(?P<before>before|pre|older than)|(?P<after>after|post|newer than)|since)[- ](?:the )?$"
 )
-RELEASE_PREFIX = re.compile(r"\b(?:(?:made|released|came out) in|from|between) (?:the )?$")
+# "of" dates a release after a plural or "best": "comedies of the 80s", but not "son of the 80s".
+RELEASE_PREFIX = re.compile(
+    r"\b(?:(?:made|released|came out) in|from|between|(?<=s )of|(?<=best )of) (?:the )?$"
+)
+NEGATION_PREFIX = re.compile(
+    r"\b(?:not|no|nothing|except|anything but) (?:from |made in )?(?:the )?$"
+)
 # An age or the story's setting.
 OTHER_MEANING_PREFIX = re.compile(
     r"\b(?:his|her|their|my|your|our|year|(?:set|based|place|living|stuck|back)(?: \w+)?"
@@ -37,33 +45,40 @@ EARLIER_YEAR_TOLERANCE = 14
 LATER_YEAR_TOLERANCE = 7
 
 
-def infer_years(text: str, columns: TitleColumns) -> list[Inference]:
+def infer_years(text: str, columns: TitleColumns) -> Iterator[Inference]:
     periods = find_adjacent_periods(text)
     if not periods:
-        return []
+        return
 
     start, end = periods[0].start(), periods[-1].end()
     ranges = [parse_period(period) for period in periods]
     first_year, last_year = min(first for first, _ in ranges), max(last for _, last in ranges)
-    key, label = describe_years(first_year, last_year)
-    bound = BOUND_PREFIX.search(text, 0, start)
-    if bound and bound[1]:
-        key, label = f"before:{first_year}", f"Before {first_year}"
-        first_year, last_year = 0, first_year - 1
+    bound = find_prefix(text, start, BOUND_PREFIX)
+    if bound and bound["before"]:
+        first_year, last_year = MINYEAR, first_year - 1
     elif bound:
-        first_year, last_year = last_year + 1 if bound[2] else first_year, date.max.year
-        key, label = f"since:{first_year}", f"{first_year} or later"
+        first_year, last_year = last_year + 1 if bound["after"] else first_year, MAXYEAR
+    key, label = describe_years(first_year, last_year)
+    fits = score_years(columns, first_year, last_year)
 
-    cue = bound or RELEASE_PREFIX.search(text, 0, start)
-    is_ambiguous = first_year < EARLIEST_UNAMBIGUOUS_YEAR or AMBIGUOUS_PREFIX.search(text, 0, start)
+    if is_request(text) and (negation := find_prefix(text, start, NEGATION_PREFIX)):
+        fits, span = (fits < 1).astype(np.float32), (negation.start(), end)
+        yield Inference("years", f"exclude:{key}", f"Not {label}", span, fits, is_certain=True)
+        return
+    cue = bound or find_prefix(text, start, RELEASE_PREFIX)
+    is_setting = first_year < EARLIEST_UNAMBIGUOUS_YEAR or has_prefix(text, start, AMBIGUOUS_PREFIX)
+    is_certain = is_request(text) and bool(cue or not is_setting)
+    yield Inference("years", key, label, (cue.start() if cue else start, end), fits, is_certain)
+
+
+def score_years(columns: TitleColumns, first_year: int, last_year: int) -> Floats:
+    """Return 1 for each row within the years, falling to 0 outside them."""
     misfits = np.maximum(
         (first_year - columns.years) / EARLIER_YEAR_TOLERANCE,
         (columns.years - last_year) / LATER_YEAR_TOLERANCE,
     )
     # fmax gives a missing year the fit 0.
-    fits = np.minimum(np.fmax(1 - misfits, 0), 1)
-    is_certain = is_request(text) and bool(cue or not is_ambiguous)
-    return [Inference("years", key, label, (cue.start() if cue else start, end), fits, is_certain)]
+    return np.asarray(np.minimum(np.fmax(1 - misfits, 0), 1))
 
 
 def find_adjacent_periods(text: str) -> list[re.Match[str]]:
@@ -77,7 +92,7 @@ def find_adjacent_periods(text: str) -> list[re.Match[str]]:
             break
         if parse_period(period)[0] > date.today().year + 1:
             continue
-        if periods or not (is_joined or OTHER_MEANING_PREFIX.search(text, 0, period.start())):
+        if periods or not (is_joined or has_prefix(text, period.start(), OTHER_MEANING_PREFIX)):
             periods.append(period)
     return periods
 
@@ -97,6 +112,10 @@ def parse_period(period: re.Match[str]) -> tuple[int, int]:
 
 def describe_years(first_year: int, last_year: int) -> tuple[str, str]:
     """Return the key and the label."""
+    if first_year == MINYEAR:
+        return f"before:{last_year + 1}", f"Before {last_year + 1}"
+    if last_year == MAXYEAR:
+        return f"since:{first_year}", f"{first_year} or later"
     if first_year == last_year:
         return f"year:{first_year}", str(first_year)
     if first_year % 10 == 0 and last_year == first_year + 9:

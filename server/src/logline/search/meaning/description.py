@@ -1,27 +1,22 @@
 """The analysis of a query's words."""
 
 from dataclasses import dataclass
-from functools import cache
 
-import numpy as np
-
-from logline.encoder import load_encoder, tokenize
-from logline.index.keywords import STOP_WORDS
+from logline.encoder import tokenize
 from logline.index.label_phrases import find_label_phrases
 from logline.index.tokens import TokenIndex
+from logline.search.meaning.paraphrases import paraphrase_text
 from logline.search.meaning.spelling import correct_word, is_known_word
-from logline.taxonomy import Tag
-
-# Words about the act of searching, which say nothing of a title.
-REQUEST_WORDS = frozenset(
-    tokenize(
-        "anything best film films find flick good great help like looking mood movie movies need"
-        " nice please recommend recommendation recommendations remember see series show shows"
-        " something stuff suggest tonight top tv want watch watched watching"
-    )
+from logline.search.words import (
+    BROWSING_WORDS,
+    QUALITY_WORDS,
+    REQUEST_WORDS,
+    measure_specificity,
+    select_content_words,
 )
+from logline.taxonomy import Genre, Tag
+
 MAX_UNKNOWN_WORD_SHARE = 0.5
-FREQUENT_WORD_COUNT = 2000
 
 
 @dataclass(frozen=True)
@@ -43,48 +38,47 @@ class Description:
         """The share of the content words that name labels."""
         return 1 - len(self.detail_words) / max(len(self.content_words), 1)
 
+    @property
+    def asks_for_quality(self) -> bool:
+        return not QUALITY_WORDS.isdisjoint(self.text.split())
 
-def analyze_description(text: str, keywords: TokenIndex) -> Description:
-    typed_words = tokenize(text)
+    @property
+    def is_for_children(self) -> bool:
+        return Genre.FAMILY in self.labels or Genre.KIDS in self.labels
+
+
+EMPTY_DESCRIPTION = Description("", 0, [], [], [], detail_count=0, is_gibberish=False)
+
+
+def analyze_description(text: str, keywords: TokenIndex, *, states_filters: bool) -> Description:
+    """If the query `states_filters`, `text` is what remains of it, and may say nothing."""
+    typed_words = tokenize(paraphrase_text(text.lower()))
     words = [correct_word(word, keywords) for word in typed_words]
-    phrases = find_label_phrases(words)
-    label_positions = {
-        position for phrase in phrases for position in range(phrase.start, phrase.end)
-    }
-    content_words = {
-        position: word
-        for position, word in enumerate(words)
-        if word not in STOP_WORDS and (position in label_positions or word not in REQUEST_WORDS)
-    }
-    detail_words = [
-        word for position, word in content_words.items() if position not in label_positions
+    # The tokenizer reduces the synonym "children's" to "children", who may be a story's characters.
+    phrases = [
+        phrase
+        for phrase in find_label_phrases(words)
+        if words[phrase.start : phrase.end] != ["children"]
     ]
-    unknown_count = sum(not is_known_word(word, keywords) for word in detail_words)
-    if unknown_count:
-        # Gibberish is often near some word, so beside an unknown word a correction proves little.
-        unknown_count += len(set(content_words.values()) - set(typed_words))
-    has_only_symbols = not words and bool(text.strip(" ,.;"))
+    content_words, detail_words = select_content_words(words, phrases)
+
+    if content_words:
+        unknown_count = sum(not is_known_word(word, keywords) for word in detail_words)
+        if unknown_count:
+            # Gibberish is often near some word, so beside an unknown word a correction is suspect.
+            unknown_count += len(set(content_words) - set(typed_words))
+        is_gibberish = unknown_count > MAX_UNKNOWN_WORD_SHARE * len(content_words)
+    else:
+        # "what should i watch" asks to browse. "of the" and "..." ask for nothing.
+        asks_to_browse = any(word in REQUEST_WORDS or word in BROWSING_WORDS for word in words)
+        is_gibberish = bool(text) and not (states_filters or asks_to_browse)
+
     return Description(
         text=" ".join(words),
         word_count=len(words),
         labels=list(dict.fromkeys(phrase.label for phrase in phrases)),
-        content_words=list(dict.fromkeys(content_words.values())),
+        content_words=list(dict.fromkeys(content_words)),
         detail_words=list(dict.fromkeys(detail_words)),
-        detail_count=sum(map(measure_specificity, set(detail_words))),
-        is_gibberish=unknown_count > MAX_UNKNOWN_WORD_SHARE * len(content_words)
-        or has_only_symbols,
+        detail_count=sum(map(measure_specificity, dict.fromkeys(detail_words))),
+        is_gibberish=is_gibberish,
     )
-
-
-def measure_specificity(word: str) -> float:
-    """Return 1 for a word such as "island" or a name, and less for "wrong" or "guy"."""
-    encoder = load_encoder()
-    term_id = encoder.vocabulary.find_term_id(word)
-    if term_id is None:
-        return 1
-    return min(float(encoder.query_weights[term_id]) / get_median_word_weight(), 1)
-
-
-@cache
-def get_median_word_weight() -> float:
-    return float(np.median(load_encoder().query_weights[:FREQUENT_WORD_COUNT]))

@@ -15,7 +15,7 @@ from logline.titles.schemas import Title
 
 # The weight of the named labels' descriptions, relative to the query's own words.
 EXPANSION_WEIGHT = 0.7
-# A long description opens with what its writer is surest of.
+# A long description opens with its most reliable details.
 OPENING_WORD_COUNT = 20
 OPENING_WEIGHT = 0.22
 
@@ -65,14 +65,19 @@ def encode_description(description: Description) -> Floats:
     """A bare mood word is near few synopses, so the labels' descriptions are mixed in."""
     if not description.content_words:
         return np.zeros(load_encoder().dimension, dtype=np.float32)
-    expansion = " ".join(label.description for label in description.labels)
-    opening = " ".join(description.text.split()[:OPENING_WORD_COUNT])
-    texts = [description.text, opening, expansion]
-    vector, opening_vector, expansion_vector = load_encoder().encode_queries(texts)
-    vector = normalize_vector(vector + OPENING_WEIGHT * opening_vector)
-    return normalize_vector(
-        vector + EXPANSION_WEIGHT * description.label_share**2 * expansion_vector
-    )
+    vector = encode_text(description.text)
+    if description.word_count > OPENING_WORD_COUNT:
+        opening = " ".join(description.text.split()[:OPENING_WORD_COUNT])
+        vector = normalize_vector(vector + OPENING_WEIGHT * encode_text(opening))
+    if description.labels:
+        expansion = " ".join(label.description for label in description.labels)
+        weight = EXPANSION_WEIGHT * description.label_share**2
+        vector = normalize_vector(vector + weight * encode_text(expansion))
+    return vector
+
+
+def encode_text(text: str) -> Floats:
+    return np.asarray(load_encoder().encode_queries([text])[0])
 
 
 def normalize_vector(vector: Floats) -> Floats:

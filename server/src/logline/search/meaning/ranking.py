@@ -10,8 +10,7 @@ from scipy.special import expit
 from logline.index.arrays import Floats, Mask, Rows, find_top_indices
 from logline.index.search_index import SearchIndex
 from logline.search.meaning.query import MeaningQuery
-from logline.search.meaning.signals import Signals, compute_evidence, compute_priors
-from logline.search.meaning.weights import Weights
+from logline.search.meaning.signals import compute_evidence, compute_priors
 from logline.search.paging import Matches
 
 # These counts never depend on the request, or pages would repeat and skip titles.
@@ -20,6 +19,7 @@ COVERAGE_ROW_COUNT = 300
 
 MIN_EVIDENCE = 0.2
 MIN_SHARE_OF_BEST_EVIDENCE = 0.5
+MAX_SEQUEL_COUNT = 8
 # The logistic function maps this sum of signals to the score 0.5.
 SCORE_MIDPOINT = 1.0
 
@@ -28,8 +28,8 @@ def match_meaning(
     index: SearchIndex, query: MeaningQuery, mask: Mask, *, is_exhaustive: bool
 ) -> Matches:
     """Score all rows of `mask` if `is_exhaustive`, and otherwise the most promising ones."""
-    evidence = sum_signals(compute_evidence(index, query), query.weights, len(mask))
-    priors = sum_signals(compute_priors(index, query), query.weights, len(mask))
+    evidence = compute_evidence(index, query)
+    priors = compute_priors(index, query)
     rows = np.flatnonzero(mask)
     if not is_exhaustive and len(rows) > 2 * CANDIDATE_COUNT:
         is_candidate = np.zeros_like(mask)
@@ -46,8 +46,7 @@ def score_rows(
 ) -> Matches:
     """Add the costlier signals to the `evidence` and `priors` of `rows`."""
     evidence = evidence + index.stories.vectors.score_rows(query.vector, rows)
-    threshold = max(MIN_EVIDENCE, MIN_SHARE_OF_BEST_EVIDENCE * evidence.max(initial=0))
-    is_relevant = evidence >= threshold
+    is_relevant = evidence >= compute_threshold(evidence, has_seed=query.seed is not None)
     rows, scores = rows[is_relevant], (evidence + priors)[is_relevant]
 
     # Coverage is never negative, so the rows that get it stay ahead of those that do not.
@@ -57,16 +56,24 @@ def score_rows(
     return Matches(rows, np.asarray(expit(scores - SCORE_MIDPOINT), dtype=np.float32))
 
 
-def sum_signals(signals: Signals, weights: Weights, row_count: int) -> Floats:
-    total = np.zeros(row_count, dtype=np.float32)
-    for name, values in signals.items():
-        if weight := getattr(weights, name):
-            total += weight * values
-    return total
+def compute_threshold(evidence: Floats, *, has_seed: bool) -> float:
+    """Return the least evidence of a relevant title."""
+    best_evidence = evidence.max(initial=0)
+    if has_seed and len(evidence) > MAX_SEQUEL_COUNT:
+        # Sequels share so much with the seed that, as the measure, they would hide all others.
+        best_evidence = evidence[find_top_indices(evidence, MAX_SEQUEL_COUNT + 1)].min()
+    return max(MIN_EVIDENCE, MIN_SHARE_OF_BEST_EVIDENCE * float(best_evidence))
 
 
 def match_popularity(index: SearchIndex, mask: Mask) -> Matches:
-    """Every row of `mask` matches, and the more popular title has the higher score."""
+    """Every row of `mask` matches. The more popular has the higher score, and a missing one 0."""
     rows = np.flatnonzero(mask)
-    log_popularities = np.log1p(np.nan_to_num(index.columns.popularities[rows]))
-    return Matches(rows, log_popularities / (1 + log_popularities))
+    scores = 1 - 1 / (2 + np.log1p(index.columns.popularities[rows]))
+    return Matches(rows, np.nan_to_num(scores))
+
+
+def match_quality(index: SearchIndex, mask: Mask) -> Matches:
+    """Every row of `mask` matches. A high rating from many votes has the highest score."""
+    rows = np.flatnonzero(mask)
+    priors = index.columns.rating_priors[rows] * index.columns.vote_priors[rows]
+    return Matches(rows, np.asarray(expit(priors), dtype=np.float32))

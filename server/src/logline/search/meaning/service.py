@@ -1,11 +1,14 @@
+from functools import partial
+
 from logline.errors import TitleNotFoundError
 from logline.index.arrays import Mask
-from logline.search.exact.title_matches import find_title_matches
+from logline.index.search_index import SearchIndex
+from logline.search.exact.title_matches import find_partial_title_matches, find_title_matches
 from logline.search.filtering import build_filter_mask
 from logline.search.inference.interpretation import Interpretation, interpret_request
-from logline.search.meaning.description import analyze_description
+from logline.search.meaning.description import EMPTY_DESCRIPTION, analyze_description
 from logline.search.meaning.query import MeaningQuery, Seed, build_query
-from logline.search.meaning.ranking import match_meaning, match_popularity
+from logline.search.meaning.ranking import match_meaning, match_popularity, match_quality
 from logline.search.meaning.reasons import ReasonWriter
 from logline.search.paging import Matches, select_page
 from logline.search.schemas import InferredFilter, MeaningRequest, MeaningResponse, MeaningResult
@@ -15,11 +18,9 @@ from logline.titles.schemas import Title
 
 def search_by_meaning(catalog: ServedCatalog, request: MeaningRequest) -> MeaningResponse:
     index = catalog.index
-    mask = build_filter_mask(index.columns, request.filters)
-    named_rows = [] if request.seed_title_id else find_title_matches(index, request.text, mask)
-    query = resolve_query(catalog, request, named_rows)
+    query, matches, named_rows = match_request(catalog, request)
     page = select_page(
-        match_titles(catalog, query, mask, is_exhaustive=request.filters.depth == "all"),
+        matches,
         index.columns,
         request.filters,
         pool_size=request.top_k,
@@ -51,6 +52,27 @@ def search_by_meaning(catalog: ServedCatalog, request: MeaningRequest) -> Meanin
     )
 
 
+def match_request(
+    catalog: ServedCatalog, request: MeaningRequest
+) -> tuple[MeaningQuery, Matches, list[int]]:
+    """Return the query that was ranked, its matches, and the rows that the text names."""
+    index, is_exhaustive = catalog.index, request.filters.depth == "all"
+    mask = build_filter_mask(index.columns, request.filters)
+    named_rows = [] if request.seed_title_id else find_title_matches(index, request.text, mask)
+    query = resolve_query(catalog, request, named_rows)
+    matches = match_titles(index, query, mask, is_exhaustive=is_exhaustive)
+    if len(matches.rows) or query.seed or query.inferences:
+        return query, matches, named_rows
+
+    # The text describes nothing. If it is a name, such as "Up", list what resembles that title.
+    named_rows = named_rows or find_partial_title_matches(index, request.text, mask)
+    if named_rows:
+        seed = Seed(named_rows[0], read_title(catalog, named_rows[0]))
+        query = build_query(index, EMPTY_DESCRIPTION, seed, [])
+        matches = match_titles(index, query, mask, is_exhaustive=is_exhaustive)
+    return query, matches, named_rows
+
+
 def resolve_query(
     catalog: ServedCatalog, request: MeaningRequest, named_rows: list[int]
 ) -> MeaningQuery:
@@ -63,18 +85,18 @@ def resolve_query(
         # The text is the title's synopsis: a substitute for it, and no statement of filters.
         interpretation = Interpretation(request.text if seed_row is None else "", [])
     else:
-        interpretation = interpret_request(
-            request, index, named_rows, lambda row: get_title(catalog, row).name
-        )
+        interpretation = interpret_request(request, index, named_rows, partial(read_title, catalog))
         seed_row = interpretation.seed_row
 
-    seed = None if seed_row is None else Seed(seed_row, get_title(catalog, seed_row))
-    description = analyze_description(interpretation.description, index.keywords)
+    seed = None if seed_row is None else Seed(seed_row, read_title(catalog, seed_row))
+    description = analyze_description(
+        interpretation.description, index.keywords, states_filters=interpretation.states_filters
+    )
     return build_query(index, description, seed, interpretation.inferences)
 
 
 def match_titles(
-    catalog: ServedCatalog, query: MeaningQuery, filter_mask: Mask, *, is_exhaustive: bool
+    index: SearchIndex, query: MeaningQuery, filter_mask: Mask, *, is_exhaustive: bool
 ) -> Matches:
     mask = filter_mask.copy()
     for inference in query.inferences:
@@ -84,11 +106,13 @@ def match_titles(
         mask[query.seed.row] = False
     elif query.description.is_gibberish:
         return Matches.create_empty()
+    if query.is_browsing and query.description.asks_for_quality:
+        return match_quality(index, mask)
     if query.is_browsing:
-        return match_popularity(catalog.index, mask)
-    return match_meaning(catalog.index, query, mask, is_exhaustive=is_exhaustive)
+        return match_popularity(index, mask)
+    return match_meaning(index, query, mask, is_exhaustive=is_exhaustive)
 
 
-def get_title(catalog: ServedCatalog, row: int) -> Title:
+def read_title(catalog: ServedCatalog, row: int) -> Title:
     title_id = catalog.index.columns.get_title_id(row)
     return catalog.get_titles([title_id])[title_id]

@@ -9,6 +9,7 @@ from rapidfuzz.distance import OSA
 from logline.encoder import load_encoder
 from logline.index.keywords import stem_word
 from logline.index.tokens import TokenIndex
+from logline.search.words import get_frequent_words
 
 # Shorter words are one edit from too many others.
 MIN_WORD_LENGTH = 4
@@ -23,7 +24,7 @@ MIN_CATALOG_SHARE = 3e-5
 
 
 def is_known_word(word: str, keywords: TokenIndex) -> bool:
-    return word in get_common_words() or stem_word(word) in keywords
+    return word in get_frequent_words(KNOWN_WORD_COUNT) or stem_word(word) in keywords
 
 
 def correct_word(word: str, keywords: TokenIndex) -> str:
@@ -38,11 +39,6 @@ def correct_word(word: str, keywords: TokenIndex) -> str:
     choices = group_words_by_initial().get(word[0], [])
     match = process.extractOne(word, choices, scorer=OSA.distance, score_cutoff=max_edit_count)
     return match[0] if match else word
-
-
-@cache
-def get_common_words() -> frozenset[str]:
-    return frozenset(load_encoder().vocabulary.words[:KNOWN_WORD_COUNT])
 
 
 @cache

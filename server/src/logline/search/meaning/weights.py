@@ -17,6 +17,9 @@ class Weights:
     genres: float = 0
     moods: float = 0
     vibes: float = 0
+    unsuitable_for_children: float = 0
+    # Evidence from an uncertain inference of a credit.
+    people: float = 0.35
     # Evidence from the title to resemble.
     shared_genres: float = 0
     shared_moods: float = 0
@@ -31,10 +34,10 @@ class Weights:
     rating: float = 0
     shared_kind: float = 0
     genre_count: float = 0
-    # Uncertain inferences.
+    made_for_children: float = 0
+    # Priors from uncertain inferences.
     kind: float = 0.2
     years: float = 0.3
-    people: float = 0.35
 
     def interpolate(self, other: Self, share: float) -> Self:
         """Return the weights that lie `share` of the way from these to `other`."""
@@ -50,11 +53,13 @@ THEME_WEIGHTS = Weights(
     genres=0.35,
     moods=0.6,
     vibes=0.35,
+    unsuitable_for_children=-0.4,
     hubness=-0.4,
     text_length=0.11,
     votes=0.6,
     capped_votes=0.6,
     rating=0.35,
+    made_for_children=0.15,
 )
 # "a boy is turned into a bird": one title fits, and it may be obscure.
 PLOT_WEIGHTS = Weights(
