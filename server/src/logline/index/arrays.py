@@ -1,4 +1,4 @@
-"""Array types and helpers that the indexes share."""
+"""Array types and functions that the indexes share."""
 
 from pathlib import Path
 from typing import Any

@@ -1,4 +1,4 @@
-"""The server's log. It never contains query text, a title id or a client address."""
+"""The server's log. No record reveals what was searched, which title was read, or by whom."""
 
 import logging
 import time
