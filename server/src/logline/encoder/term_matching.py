@@ -5,6 +5,7 @@ score saturates per query term, and so rewards a document that has evidence for 
 """
 
 from collections.abc import Sequence
+from functools import lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
@@ -19,6 +20,7 @@ REFERENCE_TERM_COUNT = 300
 
 MIN_SIMILARITY = 0.2
 MAX_QUERY_TERM_COUNT = 48
+CACHED_TERM_COUNT = 8192
 
 
 def encode_term_frequencies(encoder: Encoder, texts: Sequence[str]) -> csr_array:
@@ -75,14 +77,19 @@ def _normalize_counts(counts: NDArray[np.float32]) -> NDArray[np.float32]:
 def _build_match_matrix(encoder: Encoder, query_term_ids: NDArray[np.int32]) -> csr_array:
     """Return the fraction of an occurrence that each term (row) gives each query term (column)."""
     neighbor_ids = encoder.neighbor_ids[query_term_ids]
-    similarities = np.einsum(
-        "qnd,qd->qn",
-        encoder.get_term_vectors(neighbor_ids),
-        encoder.get_term_vectors(query_term_ids),
+    fractions = np.array(
+        [_compute_neighbor_fractions(encoder, term_id) for term_id in query_term_ids.tolist()],
+        dtype=np.float32,
     )
-    fractions = ((similarities - MIN_SIMILARITY) / (1 - MIN_SIMILARITY)).clip(min=0) ** 2
     columns = np.indices(neighbor_ids.shape, dtype=np.int32)[0]
     return csr_array(
         (fractions.ravel(), (neighbor_ids.ravel(), columns.ravel())),
         shape=(len(encoder.vocabulary), len(query_term_ids)),
     )
+
+
+@lru_cache(maxsize=CACHED_TERM_COUNT)
+def _compute_neighbor_fractions(encoder: Encoder, term_id: int) -> NDArray[np.float32]:
+    neighbor_vectors = encoder.get_term_vectors(encoder.neighbor_ids[term_id])
+    similarities = neighbor_vectors @ encoder.get_term_vectors(np.array([term_id]))[0]
+    return np.asarray(((similarities - MIN_SIMILARITY) / (1 - MIN_SIMILARITY)).clip(min=0) ** 2)

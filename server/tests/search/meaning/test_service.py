@@ -52,7 +52,7 @@ def test_mood_word_in_a_name_is_no_evidence(catalog):
     assert catalog.find_ids("cozy") == ["mv:4"]
 
 
-def test_empty_text_with_a_filter_browses_by_popularity(catalog):
+def test_filters_without_text_list_the_most_popular_first(catalog):
     assert catalog.find_ids(filters={"type": "movie"}) == ["mv:2", "mv:3", "mv:1", "mv:4", "mv:0"]
 
 

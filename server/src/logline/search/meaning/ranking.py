@@ -15,7 +15,7 @@ from logline.search.paging import Matches
 
 # These counts never depend on the request, or pages would repeat and skip titles.
 CANDIDATE_COUNT = 1000
-COVERAGE_ROW_COUNT = 300
+COVERAGE_ROW_COUNT = 200
 
 MIN_EVIDENCE = 0.2
 MIN_SHARE_OF_BEST_EVIDENCE = 0.5

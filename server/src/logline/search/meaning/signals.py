@@ -121,7 +121,7 @@ def sum_signals(signals: Iterable[Signal], row_count: int) -> Floats:
 
 
 def may_name_series(description: Description) -> bool:
-    """A mood word in a title's name is no evidence of its mood, so a mood rules a name out."""
+    """A text with a mood is never matched against names: "Cozy Nights" may be a slasher."""
     return (
         description.word_count in SERIES_NAME_WORD_COUNTS
         and description.label_share < 1
