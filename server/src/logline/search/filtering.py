@@ -5,9 +5,6 @@ import numpy as np
 from logline.index.arrays import Mask
 from logline.index.columns import TitleColumns
 from logline.search.schemas import BaseFilters
-from logline.taxonomy import Certification
-
-MATURE_CERTIFICATIONS = (Certification.R, Certification.NC_17, Certification.TV_MA)
 
 
 def build_filter_mask(columns: TitleColumns, filters: BaseFilters) -> Mask:

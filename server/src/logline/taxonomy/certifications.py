@@ -14,3 +14,6 @@ class Certification(StrEnum):
     TV_14 = "TV-14"
     TV_MA = "TV-MA"
     UNRATED = "Unrated"
+
+
+MATURE_CERTIFICATIONS = (Certification.R, Certification.NC_17, Certification.TV_MA)

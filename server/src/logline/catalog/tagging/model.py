@@ -9,11 +9,10 @@ from scipy.special import expit
 
 from logline.catalog.tagging.classifier import Classifier, Features, Matrix, fit_classifier
 from logline.catalog.tagging.evidence import LABELS, Evidence, collect_evidence, get_label_columns
-from logline.catalog.tagging.mood_rules import MATURE_CERTIFICATIONS
 from logline.catalog.tagging.show_genres import INFERRED_GENRES
 from logline.catalog.tagging.starter_labels import load_starter_titles
 from logline.encoder import load_encoder
-from logline.taxonomy import Genre, Mood, Tag, Vibe
+from logline.taxonomy import MATURE_CERTIFICATIONS, Genre, Mood, Tag, Vibe
 from logline.titles.schemas import IndexedTitle
 
 # These bring the encoder's outputs to the scale of the other features.

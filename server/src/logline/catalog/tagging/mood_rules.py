@@ -1,9 +1,7 @@
 """Constraints on moods, the labels whose errors users notice most."""
 
-from logline.taxonomy import Certification, Genre, Mood
+from logline.taxonomy import MATURE_CERTIFICATIONS, Genre, Mood
 from logline.titles.schemas import IndexedTitle
-
-MATURE_CERTIFICATIONS = frozenset({Certification.R, Certification.NC_17, Certification.TV_MA})
 
 DEFAULT_MIN_PROBABILITY = 0.78
 # The classifier overestimates the moods that depend on a title's treatment of its subject.

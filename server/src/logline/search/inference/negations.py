@@ -12,11 +12,11 @@ from logline.index.arrays import Mask
 from logline.index.keywords import stem_word
 from logline.index.label_phrases import MAX_PHRASE_LENGTH, find_label_phrases
 from logline.index.search_index import SearchIndex
-from logline.search.filtering import MATURE_CERTIFICATIONS, build_any_label_mask
+from logline.search.filtering import build_any_label_mask
 from logline.search.inference.inference import Inference, has_prefix, is_request
 from logline.search.labels import ends_with_label, format_label, starts_with_genre
 from logline.search.words import is_content_word, measure_specificity
-from logline.taxonomy import Genre, Mood, Tag, Vibe
+from logline.taxonomy import MATURE_CERTIFICATIONS, Genre, Mood, Tag, Vibe
 
 NEGATION = re.compile(
     r"(?:\b(?:(?P<plain>not|no|non|neither|without|nothing|except|excluding|minus|anything but"

@@ -10,11 +10,11 @@ from logline.index.keywords import stem_word
 from logline.index.name_forms import get_letter_key, normalize_title
 from logline.index.names import FULL_CONTAINMENT
 from logline.index.search_index import SearchIndex
-from logline.search.filtering import MATURE_CERTIFICATIONS, build_any_label_mask
+from logline.search.filtering import build_any_label_mask
 from logline.search.meaning.description import Description
 from logline.search.meaning.query import MeaningQuery, Seed
 from logline.search.meaning.weights import Weights
-from logline.taxonomy import Certification, Genre, Mood, Vibe
+from logline.taxonomy import MATURE_CERTIFICATIONS, Certification, Genre, Mood, Vibe
 
 # A weight, and a value per row.
 Signal = tuple[float, Floats | Mask]
